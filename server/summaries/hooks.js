@@ -1,0 +1,1 @@
+export { updateDailyTotals as onOperations } from "./dailyTotals.js";
