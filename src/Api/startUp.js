@@ -1,0 +1,48 @@
+import { focusManager } from "@tanstack/react-query";
+import { onForegroundChange } from "../Device/foreground";
+import { onNetworkChange } from "../Device/network";
+import { ifPossible, readJson, writeJson } from "../Device/storage";
+import { setOffset, startClock, tick, useClock } from "../stores/clock";
+import { setOnline, useConnection } from "../stores/connection";
+import { restoreLanguage } from "./language";
+import { restoreSession } from "./localSession";
+import { queryClient } from "./queryClient";
+
+const OFFSET_KEY = "device/clockOffset";
+
+const restoreClock = async () => {
+    const offset = await readJson(OFFSET_KEY);
+    if (Number.isFinite(offset)) setOffset(offset);
+};
+
+/** Reads what the device has kept. It never waits for the network, and never fails. */
+export const restoreState = () =>
+    Promise.all(
+        [restoreLanguage(), restoreClock(), restoreSession()].map(ifPossible),
+    );
+
+const retryFailedQueries = () =>
+    queryClient.refetchQueries(
+        { type: "active", predicate: query => query.state.status === "error" },
+        { cancelRefetch: false },
+    );
+
+/** Follows the clock, the network and the app's place on screen. Returns a way to stop. */
+export const watchSurroundings = () => {
+    const stops = [
+        startClock(),
+        useClock.subscribe(({ offset }, before) => {
+            if (offset !== before.offset)
+                ifPossible(writeJson(OFFSET_KEY, offset));
+        }),
+        useConnection.subscribe(
+            ({ isOnline }) => isOnline && retryFailedQueries(),
+        ),
+        onNetworkChange(setOnline),
+        onForegroundChange(isInFront => {
+            tick();
+            focusManager.setFocused(isInFront);
+        }),
+    ];
+    return () => stops.forEach(stop => stop());
+};

@@ -1,0 +1,7 @@
+import { createRoot } from "react-dom/client";
+import App from "../src/App";
+import { start as startCrashReports } from "../src/Device/crashReports";
+import "./page.css";
+
+startCrashReports();
+createRoot(document.getElementById("root")).render(<App />);

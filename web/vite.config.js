@@ -1,0 +1,35 @@
+import path from "node:path";
+import react from "@vitejs/plugin-react";
+import { defineConfig, transformWithOxc } from "vite";
+
+const fromRoot = name => path.resolve(import.meta.dirname, "..", name);
+
+/** React Native libraries ship JSX in .js files. */
+const jsxInLibraries = {
+    name: "jsx-in-libraries",
+    enforce: "pre",
+    transform: {
+        filter: {
+            id: /node_modules\/(@?react-native(?!-web)|@shopify\/flash-list).*\.js$/,
+        },
+        handler: (code, id) => transformWithOxc(code, id, { lang: "jsx" }),
+    },
+};
+
+export default defineConfig(({ mode }) => ({
+    root: fromRoot("web"),
+    publicDir: fromRoot("assets/icons"),
+    plugins: [jsxInLibraries, react()],
+    define: { __DEV__: mode !== "production", global: "globalThis" },
+    resolve: {
+        alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
+        extensions: [".web.jsx", ".web.js", ".jsx", ".js", ".mjs", ".json"],
+    },
+    build: {
+        outDir: fromRoot(process.env.WEB_DIR ?? "dist/web"),
+        emptyOutDir: true,
+        // The server's content security policy allows no data: fonts.
+        assetsInlineLimit: 0,
+        chunkSizeWarningLimit: 1600,
+    },
+}));
