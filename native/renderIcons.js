@@ -1,6 +1,7 @@
 // Draws every app icon from assets/icon.svg: `node native/renderIcons.js`.
 import { readFile, writeFile } from "node:fs/promises";
-import { launchChromium } from "./testing/chromium.js";
+import { chromium } from "@playwright/test";
+import { launchOptions } from "../e2e/support/chromium.js";
 import { inProject } from "./testing/project.js";
 
 const source = await readFile(inProject("assets/icon.svg"), "utf8");
@@ -41,7 +42,7 @@ const ICONS = [
     }),
 ];
 
-const browser = await launchChromium();
+const browser = await chromium.launch(launchOptions);
 const page = await browser.newPage();
 for (const [path, svg, size] of ICONS) {
     await page.setViewportSize({ width: size, height: size });

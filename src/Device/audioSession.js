@@ -1,7 +1,9 @@
 import { MAX_CLIP_SECONDS } from "../../core/media";
 
-// Speech in one channel: two minutes take about 480 KB.
-export const SAMPLE_RATE = 22_050;
+// Speech in one channel: two minutes take about 480 KB. At these two rates every
+// MP3 frame is the same size, so the server measures a clip exactly, and the
+// MP3 encoder does not resample, which gives silence.
+export const SAMPLE_RATE = 16_000;
 export const BIT_RATE = 32_000;
 
 const TICK_MS = 100;
