@@ -1,6 +1,6 @@
 import compress from "@fastify/compress";
 import swagger from "@fastify/swagger";
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import { MINUTE } from "../core/days.js";
 import { createSender } from "./auth/sender.js";
 import { withDatabase } from "./database/migrate.js";
@@ -42,7 +42,7 @@ export const buildApp = async ({
     await withDatabase(config);
     const app = Fastify({
         logger: loggerOptions(config),
-        disableRequestLogging: true,
+        logController: new LogController({ disableRequestLogging: true }),
         trustProxy: config.trustProxy,
         bodyLimit: 64 * 1024,
         // Long enough for the largest upload on a poor line.

@@ -1,5 +1,6 @@
 // A cursor is the sort key of a page's last row, so rows that arrive between two pages
 // shift nothing.
+import { dayOf, isDay } from "../../core/days.js";
 import { isStorableText } from "../../core/text.js";
 import { invalidInput } from "../errors.js";
 
@@ -16,7 +17,7 @@ const parseCursor = cursor => {
     }
 };
 
-/** A cursor's values, one for each of `kinds` ("text" or "int"). Null without a cursor. */
+/** A cursor's values, one for each of `kinds` ("text", "date" or "int"), or null. */
 export const readCursor = (cursor, kinds) => {
     if (!cursor) return null;
     const values = parseCursor(cursor);
@@ -28,6 +29,10 @@ export const readCursor = (cursor, kinds) => {
             throw badCursor();
         }
         if (kinds[index] === "text") return value;
+        if (kinds[index] === "date") {
+            if (!isDay(dayOf(value))) throw badCursor();
+            return value;
+        }
         if (!/^-?\d{1,40}$/.test(value)) throw badCursor();
         return BigInt(value);
     });

@@ -1,1 +1,4 @@
-export {};
+export {
+    closeMonths as afterSync,
+    tallySales as onOperations,
+} from "./salesTallies.js";

@@ -9,7 +9,7 @@ export const sortKeyOf = ({ date, currency }) => date + currency;
 
 const inOrder = byKey => [...byKey.keys()].sort().map(key => byKey.get(key));
 
-const readSummaries = (trx, companyId, range) =>
+export const readSummaries = (trx, companyId, range) =>
     trx
         .selectFrom("summaries")
         .select([

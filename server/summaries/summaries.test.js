@@ -13,10 +13,8 @@ const operation = (id, type, date, total, more) => ({
 
 onEachEngine("summaries", server => {
     const figuresAfter = async (body, query) => {
-        const company = await server.addCompany();
-        await server.sync(company, body);
-        const owner = await server.owner(company);
-        return owner.read(`${company.path}/summaries`, query);
+        const { owner, path } = await server.trading(body);
+        return owner.read(`${path}/summaries`, query);
     };
     const today = { date: "2026-03-10", currency: "USD" };
 

@@ -70,7 +70,7 @@ const commitSnapshot = async (trx, companyId, snapshot, now) => {
         .execute();
 
     const company = { ...before, ...update };
-    await runHook("afterSync", trx, { company, changes, counts, now });
+    await runHook("afterSync", trx, { ...sync, company, changes, counts });
     return { lastSyncAt: company.lastSyncAt, ...counts };
 };
 

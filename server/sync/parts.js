@@ -146,7 +146,10 @@ const operations = {
     }),
     toRow: (sent, stored) => ({
         ...sent,
-        search: fold(sent.number ?? ""),
+        // Folding can lengthen text, and PostgreSQL limits the size of an index entry.
+        search: fold(sent.number ?? "")
+            .slice(0, 200)
+            .toWellFormed(),
         effects: packEffects(sent.effects),
         lines: sent.lines ? packLines(sent.lines) : (stored?.lines ?? "[]"),
     }),

@@ -73,7 +73,7 @@ export const startServer = async ({
     const trySync = (company, ...rest) =>
         client(company.syncKey).post("/sync", ...rest);
 
-    return {
+    const server = {
         url,
         app,
         clock,
@@ -101,6 +101,13 @@ export const startServer = async ({
             bodyOf(await owner.post("/companies/link", { customerCode }));
             return owner;
         },
+        /** A new company that has uploaded `body`, and its owner. */
+        trading: async (body, options) => {
+            const company = await server.addCompany(options);
+            await server.sync(company, body);
+            const owner = await server.owner(company);
+            return { company, owner, path: company.path };
+        },
         /** Makes an agent, and gives their signed-in client. */
         addAgent: async (contact = `${randomUUID()}@example.com`) => {
             await write(trx => addAgent(trx, contact, clock()));
@@ -125,4 +132,5 @@ export const startServer = async ({
             if (!shared) await storage.remove();
         },
     };
+    return server;
 };

@@ -82,7 +82,6 @@ export const up = async ({ createTable, createIndex }) => {
         },
         key: ["companyId", "id"],
     });
-    await createIndex("operations", ["companyId", "date", "id"]);
 
     await createTable("dailyTotals", {
         columns: {
