@@ -7,7 +7,8 @@ import { errorAt } from "./faults.js";
 /** In the order of preference where several split a file equally well. */
 const DELIMITERS = ["\t", ";", "|", ","];
 const MAX_ROW_BYTES = 1024 * 1024;
-const UNCLOSED_QUOTE = "a quotation mark that opens a cell is not closed.";
+const UNCLOSED_QUOTE =
+    "a quotation mark opens this cell but none ends it. Double those inside a cell.";
 
 const openRecords = (path, encoding, options) =>
     pipeline(
@@ -63,9 +64,7 @@ export const csvTables = ({ file, path }, { encoding = "UTF-8" }) =>
                 if (!(error instanceof CsvError)) throw error;
                 throw errorAt(
                     { file, row: error.records + 1, column: error.index + 1 },
-                    /QUOTE_NOT_CLOSED|MAX_RECORD_SIZE/.test(error.code)
-                        ? UNCLOSED_QUOTE
-                        : error.message,
+                    UNCLOSED_QUOTE,
                 );
             }
         },

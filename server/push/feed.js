@@ -6,28 +6,41 @@ import { foldName, PARTS } from "./parts.js";
 const TOTAL_LABEL =
     /^((grand|sub)?totals?|sum|(ال)?مجموع(الكلي|العام)?|(ال)?[إا]جمالي)[:.]?$/;
 
-const attempt = (read, value, onFault) => {
-    try {
-        return read(value);
-    } catch (error) {
-        if (error instanceof CellFault) return onFault(error.reason);
-        throw error;
-    }
+const reasonOf = error => {
+    if (error instanceof CellFault) return error.reason;
+    throw error;
+};
+
+const REMEMBERED_CELLS = 10_000;
+
+/** A column repeats its dates, prices and names, and reading a cell is most of the work. */
+const remembering = read => {
+    const known = new Map();
+    return cell => {
+        if (typeof cell !== "string") return read(cell);
+        let value = known.get(cell);
+        if (value === undefined) {
+            if (known.size === REMEMBERED_CELLS) known.clear();
+            value = read(cell);
+            known.set(cell, value);
+        }
+        return value;
+    };
 };
 
 /** Fixed values are written in the mapping, so the file's decimal mark does not apply. */
 const readFixed = (entry, numbers) => {
     const settings = { ...entry, decimalMark: "." };
     const fields = Object.keys(PARTS[entry.part].fields);
-    const read = field =>
-        attempt(
-            createCellReader(settings, field, numbers).read,
-            entry.fixed[field],
-            reason => {
-                const file = `The mapping's fixed ${field} of ${entry.part}`;
-                throw errorAt({ file }, reason);
-            },
-        );
+    const read = field => {
+        try {
+            const reader = createCellReader(settings, field, numbers);
+            return reader.read(entry.fixed[field]);
+        } catch (error) {
+            const file = `The mapping's fixed ${field} of ${entry.part}`;
+            throw errorAt({ file }, reasonOf(error));
+        }
+    };
     return Object.fromEntries(
         fields
             .filter(field => field in entry.fixed)
@@ -40,10 +53,26 @@ export const createFeed = (entry, table, numbers) => {
     const { part } = entry;
     const clean = createCleaner(entry);
     const fixed = readFixed(entry, numbers);
-    const columns = locateColumns(entry, table).map(column => ({
-        ...column,
-        ...createCellReader(entry, column.field, numbers),
-    }));
+    const onRawCells = use =>
+        remembering(cell => {
+            const value = clean(cell);
+            return value === null ? null : (use(value) ?? null);
+        });
+    const columns = locateColumns(entry, table).map(column => {
+        const { observe, read } = createCellReader(
+            entry,
+            column.field,
+            numbers,
+        );
+        return {
+            ...column,
+            observe: observe && onRawCells(observe),
+            read: onRawCells(read),
+            isNeeded:
+                PARTS[part].needs.includes(column.field) &&
+                !(column.field in fixed),
+        };
+    });
     const observed = columns.filter(column => column.observe);
     const columnOf = field => columns.find(column => column.field === field);
     const placeOf = (row, field) => ({
@@ -61,11 +90,11 @@ export const createFeed = (entry, table, numbers) => {
         placeOf,
 
         observe: cells => {
-            for (const { index, observe } of observed) {
-                const value = clean(cells[index]);
-                if (value !== null) observe(value);
-            }
+            for (const { index, observe } of observed) observe(cells[index]);
         },
+
+        hasValue: (cells, field) =>
+            field in fixed || clean(cells[columnOf(field)?.index]) !== null,
 
         /** Whether a row holds a word such as "Total" and, beside that, only amounts. */
         isTotalRow: cells => {
@@ -82,25 +111,20 @@ export const createFeed = (entry, table, numbers) => {
 
         /** A row's record, or null once its faults are reported. */
         read: (row, cells, faults) => {
-            const record = { ...fixed };
+            const record = {};
             let isSound = true;
-            const report = (field, reason) => {
-                isSound = false;
-                faults.add(placeOf(row, field), reason);
-            };
-            for (const { field, index, read } of columns) {
-                const value = clean(cells[index]);
-                if (value !== null) {
-                    record[field] = attempt(read, value, reason =>
-                        report(field, reason),
-                    );
-                } else if (
-                    PARTS[part].needs.includes(field) &&
-                    !(field in fixed)
-                ) {
-                    report(field, `${field} is empty.`);
+            for (const { field, index, read, isNeeded } of columns) {
+                try {
+                    const value = read(cells[index]);
+                    if (value !== null) record[field] = value;
+                    else if (isNeeded)
+                        throw new CellFault(`${field} is empty.`);
+                } catch (error) {
+                    faults.add(placeOf(row, field), reasonOf(error));
+                    isSound = false;
                 }
             }
+            for (const field in fixed) record[field] ??= fixed[field];
             return isSound ? record : null;
         },
     };

@@ -55,12 +55,10 @@ const readSource = async (source, context) => {
         } else if (feeds.every(feed => feed.isTotalRow(cells))) {
             totalRows.push(row);
         } else {
-            feeds.forEach((feed, index) => {
-                const record = feed.read(row, cells, faults);
-                if (record) stagers[index](row, record);
-            });
+            stagers.forEach(stager => stager.add(row, cells));
         }
     });
+    stagers.forEach(stager => stager.flush());
     if (totalRows.length > 0) {
         const more = totalRows.length > 10 ? " and more" : "";
         notes.add(

@@ -10,6 +10,19 @@ const WITH_POINT =
     /^(?:\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.\d*)?$/;
 const WITH_COMMA = /^(?:\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d*)?$/;
 
+const EXPONENT = /^(\d)(?:([.,])(\d+))?E([+-]\d\d?)$/i;
+
+/** 2.45075E+03 as 2450.75. A spreadsheet's 1.23E+11 has lost digits, and is left unread. */
+const withoutExponent = text => {
+    const [, whole, mark = ".", fraction = "", power] =
+        EXPONENT.exec(text) ?? [];
+    if (!whole || Number(power) > fraction.length) return text;
+    const digits = "0".repeat(Math.max(0, -power)) + whole + fraction;
+    const point = 1 + Math.max(0, Number(power));
+    // Four places or more cannot be taken for a group of thousands.
+    return digits.slice(0, point) + mark + digits.slice(point).padEnd(4, "0");
+};
+
 const shortest = text => toDecimal(parseDecimal(text));
 
 /** What some text means if the decimal mark is a point, and if it is a comma. */
@@ -18,9 +31,10 @@ const readingsOf = text => {
     const [, bracketed, leading, trailing, positive] =
         SIGNED.exec(toLatinDigits(text).replaceAll("،", ",")) ?? [];
     const sign = positive ? "" : "-";
-    const digits = (positive ?? bracketed ?? leading ?? trailing ?? "")
-        .trim()
-        .replace(SPACED_GROUPS, groups => groups.replace(/\D/g, ""));
+    const size = positive ?? bracketed ?? leading ?? trailing ?? "";
+    const digits = withoutExponent(size.trim()).replace(SPACED_GROUPS, groups =>
+        groups.replace(/\D/g, ""),
+    );
     if (!/\d/.test(digits)) return {};
     if (/^\d*٫\d+$/.test(digits)) {
         const value = sign + digits.replace("٫", ".");

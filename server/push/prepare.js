@@ -43,7 +43,10 @@ export const prepareRequests = (exported, options) => {
         for (const [part, extent] of Object.entries(request.complete)) {
             complete[part] = widen(complete[part], extent);
         }
-        requests.push({ body: gzipSync(body), rows: request.rows.length });
+        requests.push({
+            body: gzipSync(body, { level: 3 }),
+            rows: request.rows.length,
+        });
     }
     faults.throwIfAny();
     return { requests, complete };

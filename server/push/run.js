@@ -5,7 +5,7 @@ import { prepareRequests } from "./prepare.js";
 import { reportText, snapshotText } from "./report.js";
 import { readDestination, sendRequests } from "./send.js";
 import { openStaging } from "./staging.js";
-import { totalExport } from "./totals.js";
+import { withFigures } from "./totals.js";
 
 const push = async (folder, options, staging, { env, stdout, log, wait }) => {
     const print = pieces => pipeline(pieces, stdout, { end: false });
@@ -15,7 +15,8 @@ const push = async (folder, options, staging, { env, stdout, log, wait }) => {
     const destination = !options.dryRun && readDestination(options.server, env);
     const exported = await loadExport(folder, options.mapping, staging);
     exported.notes.forEach(note => log(note));
-    const { requests, complete } = prepareRequests(exported, options);
+    const counted = withFigures(exported);
+    const { requests, complete } = prepareRequests(counted, options);
     if (options.dryRun && options.json) {
         await print(snapshotText(exported, complete, options));
         return;
@@ -23,7 +24,7 @@ const push = async (folder, options, staging, { env, stdout, log, wait }) => {
 
     const report = {
         takenAt: exported.takenAt,
-        ...totalExport(exported),
+        ...counted.figures,
         complete,
         requests: requests.length,
     };

@@ -4,7 +4,9 @@ import { possibleDays } from "./dates.js";
 import { describePlace, quote } from "./faults.js";
 import { PARTS } from "./parts.js";
 
-export const keyOf = (part, record) =>
+const LONGEST_RUN = 1000;
+
+const keyOf = (part, record) =>
     JSON.stringify(PARTS[part].key.map(field => record[field]));
 
 export const describeKey = (part, key) =>
@@ -25,70 +27,112 @@ const isSameValue = (field, first, value) => {
     return field === "date" && Math.abs(daysBetween(from, to)) <= 1;
 };
 
-/**
- * Gives the function that stages a feed's records. `siblings` are the feeds of the same
- * table: where one holds this part's lines or lots, a record repeats on several rows.
- */
-export const createStager = (feed, siblings, { staging, feeds, faults }) => {
+/** Stages a part's own records. Beside its lines or lots, one may repeat on several rows. */
+const parentWriter = (feed, siblings, { staging, feeds, faults }) => {
     const { part } = feed;
-    const { key: keyFields, parent, child } = PARTS[part];
+    const { key: keyFields, child } = PARTS[part];
     const childFeeds = siblings.filter(sibling => sibling.part === child);
     const qtyIndex = feed.columnOf("qty")?.index ?? -1;
     // A quantity that is also the lot's adds up. One in a column of its own is repeated.
     const addsQty = childFeeds.some(
         lots => lots.columnOf("qty")?.index === qtyIndex,
     );
-    const sharesStockRows =
-        part === "lots" && siblings.some(other => other.part === parent);
 
-    const merge = (at, first, record) => {
-        const merged = JSON.parse(first.json);
-        for (const [field, value] of Object.entries(record)) {
+    const merge = (key, first, merged, row, record) => {
+        for (const field in record) {
+            const value = record[field];
             if (field === "qty" && addsQty) {
                 merged.qty = toDecimal(toUnits(merged.qty) + toUnits(value));
             } else if (!isSameValue(field, (merged[field] ??= value), value)) {
                 faults.add(
-                    feed.placeOf(at.row, field),
-                    `${field} is ${quote(value)}, but ${quote(merged[field])} where ${describeKey(part, at.key)} first appears, in row ${first.row}. If the column belongs to the ${child}, set "${field}": null in the "columns" of ${part}.`,
+                    feed.placeOf(row, field),
+                    `${field} is ${quote(value)}, but ${quote(merged[field])} where ${describeKey(part, key)} first appears, in row ${first.row}. If the column belongs to the ${child}, set "${field}": null in the "columns" of ${part}.`,
                 );
             }
         }
-        if (JSON.stringify(merged) !== first.json) {
-            staging.update(part, at.key, merged);
-        }
     };
 
-    const stageParent = (at, record) => {
-        const day = record.date ? possibleDays(record.date)[0] : null;
-        if (staging.add({ ...at, day }, record)) return;
-        const first = staging.find(part, at.key);
-        if (first.feed === at.feed && childFeeds.length > 0) {
-            merge(at, first, record);
+    const addRepeat = (key, first, merged, row, record) => {
+        if (feeds[first.feed] === feed && childFeeds.length > 0) {
+            merge(key, first, merged, row, record);
             return;
         }
         const place = describePlace(feeds[first.feed].placeOf(first.row));
         faults.add(
-            feed.placeOf(at.row, keyFields[0]),
-            `${describeKey(part, at.key)} is already in ${place}. ${REPEAT_HINTS[part] ?? ""}`.trim(),
+            feed.placeOf(row, keyFields[0]),
+            `${describeKey(part, key)} is already in ${place}. ${REPEAT_HINTS[part] ?? ""}`.trim(),
         );
     };
 
-    const stageChild = (at, record) => {
-        // In an inventory list, a row with neither is stock that is not kept in lots.
-        if (sharesStockRows && !record.expiry && !record.number) return;
-        const own = {};
-        for (const field in record) {
-            if (!keyFields.includes(field)) own[field] = record[field];
+    return ({ key, feed: feedIndex, rows }, records) => {
+        const [record] = records;
+        const day = record.date ? possibleDays(record.date)[0] : null;
+        const at = { part, key, day, feed: feedIndex, row: rows[0] };
+        for (let index = 1; index < rows.length; index += 1) {
+            addRepeat(key, at, record, rows[index], records[index]);
         }
-        staging.addChild(at, own);
+        if (staging.add(at, record)) return;
+        const first = staging.find(part, key);
+        const merged = JSON.parse(first.json);
+        addRepeat(key, first, merged, at.row, record);
+        staging.update(part, key, merged);
+    };
+};
+
+const childWriter =
+    (feed, _, { staging }) =>
+    (run, records) => {
+        for (const record of records) {
+            // The parent has these, and JSON leaves out what is undefined.
+            for (const field of PARTS[feed.part].key) record[field] = undefined;
+        }
+        staging.addChildren(run, records);
     };
 
-    const feedIndex = feeds.indexOf(feed);
-    return (row, record) =>
-        (parent ? stageChild : stageParent)(
-            { part, key: keyOf(part, record), feed: feedIndex, row },
-            record,
+/**
+ * Stages a feed's rows through `add`, until `flush`. `siblings` are the feeds of the same
+ * table. Neighbouring rows with one key are written together, which is far quicker.
+ */
+export const createStager = (feed, siblings, context) => {
+    const { part } = feed;
+    const { key: keyFields, parent } = PARTS[part];
+    const write = (parent ? childWriter : parentWriter)(
+        feed,
+        siblings,
+        context,
+    );
+    const feedIndex = context.feeds.indexOf(feed);
+    const isStockList =
+        part === "lots" && siblings.some(other => other.part === parent);
+    let [rows, records] = [[], []];
+
+    const flush = () => {
+        if (records.length === 0) return;
+        write(
+            { part, key: keyOf(part, records[0]), feed: feedIndex, rows },
+            records,
         );
+        [rows, records] = [[], []];
+    };
+    const continues = record =>
+        records.length < LONGEST_RUN &&
+        keyFields.every(field => record[field] === records[0]?.[field]);
+
+    const add = (row, cells) => {
+        // In a stock list, a row with neither is stock that is not kept in lots.
+        if (
+            isStockList &&
+            !feed.hasValue(cells, "expiry") &&
+            !feed.hasValue(cells, "number")
+        )
+            return;
+        const record = feed.read(row, cells, context.faults);
+        if (!record) return;
+        if (!continues(record)) flush();
+        rows.push(row);
+        records.push(record);
+    };
+    return { add, flush };
 };
 
 /** Reports lines and lots that have no parent, or that overlapping files would double. */

@@ -4,7 +4,7 @@ import { PARTS } from "./parts.js";
 const SCHEMA = `
     PRAGMA journal_mode = OFF;
     CREATE TABLE records (part, key, day, feed, row, json, UNIQUE (part, key));
-    CREATE TABLE children (part, key, feed, row, json);
+    CREATE TABLE children (part, key, feed, rows, json);
     CREATE INDEX children_by_parent ON children (part, key);
     BEGIN;
 `;
@@ -33,8 +33,8 @@ export const openStaging = () => {
     const find = db.prepare(
         "SELECT feed, row, json FROM records WHERE part = ? AND key = ?",
     );
-    const findChild = db.prepare(
-        "SELECT feed, row FROM children WHERE part = ? AND key = ? ORDER BY rowid LIMIT 1 OFFSET ?",
+    const findChildren = db.prepare(
+        "SELECT feed, rows FROM children WHERE part = ? AND key = ? ORDER BY rowid",
     );
     const update = db.prepare(
         "UPDATE records SET json = ? WHERE part = ? AND key = ?",
@@ -45,10 +45,22 @@ export const openStaging = () => {
         add: ({ part, key, day, feed, row }, record) =>
             insert.run(part, key, day, feed, row, JSON.stringify(record))
                 .changes > 0,
-        addChild: ({ part, key, feed, row }, record) =>
-            insertChild.run(part, key, feed, row, JSON.stringify(record)),
+        /** Some lines or lots of one parent, with the `rows` that they came from. */
+        addChildren: ({ part, key, feed, rows }, records) =>
+            insertChild.run(
+                part,
+                key,
+                feed,
+                JSON.stringify(rows),
+                JSON.stringify(records).slice(1, -1),
+            ),
         find: (part, key) => find.get(part, key),
-        findChild: (part, key, index) => findChild.get(part, key, index),
+        findChild: (part, key, index) =>
+            findChildren
+                .all(part, key)
+                .flatMap(({ feed, rows }) =>
+                    JSON.parse(rows).map(row => ({ feed, row })),
+                )[index],
         update: (part, key, record) =>
             update.run(JSON.stringify(record), part, key),
 
@@ -56,7 +68,7 @@ export const openStaging = () => {
         orphans: part =>
             db
                 .prepare(
-                    `SELECT key, feed, row, min(rowid) FROM children WHERE part = ?
+                    `SELECT key, feed, rows ->> 0 AS row, min(rowid) FROM children WHERE part = ?
                     AND NOT EXISTS (SELECT 1 FROM records WHERE records.part = ? AND records.key = children.key)
                     GROUP BY key`,
                 )

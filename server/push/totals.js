@@ -1,3 +1,4 @@
+import { dayOf, earlier, later } from "../../core/days.js";
 import { toDecimal, toUnits } from "../../core/money.js";
 import { PARTS } from "./parts.js";
 
@@ -40,27 +41,32 @@ const createTally = ({ by, sums }) => {
     };
 };
 
-/** An export's `counts` per part, `totals` per group, and the `dates` that it spans. */
-export const totalExport = exported => {
+/**
+ * An export whose `rows` are counted on their way through, so that they are read once.
+ * `figures` then gives `counts` per part, `totals` per group and the `dates` spanned.
+ */
+export const withFigures = exported => {
     const [counts, totals, dates] = [{}, {}, {}];
-    for (const part of exported.parts) {
+    function* rows(part, options) {
         const { child } = PARTS[part];
         const tally = GROUPINGS[part] && createTally(GROUPINGS[part]);
         counts[part] = 0;
-        for (const { record } of exported.rows(part)) {
+        for (const row of exported.rows(part, options)) {
+            const { record } = row;
             counts[part] += 1;
             if (record[child]) {
                 counts[child] = (counts[child] ?? 0) + record[child].length;
             }
             if (record.date) {
-                const day = record.date.slice(0, 10);
+                const day = dayOf(record.date);
                 const span = (dates[part] ??= { from: day, to: day });
-                if (day < span.from) span.from = day;
-                if (day > span.to) span.to = day;
+                span.from = earlier(span.from, day);
+                span.to = later(span.to, day);
             }
             tally?.add(record);
+            yield row;
         }
         if (tally) totals[part] = tally.list();
     }
-    return { counts, totals, dates };
+    return { ...exported, rows, figures: { counts, totals, dates } };
 };

@@ -18,9 +18,7 @@ const hasZerosFormat = bytes => {
 };
 
 const shownValue = (value, cell) => {
-    if (value === null && cell?.formula && cell.formulaResult === undefined) {
-        return NO_RESULT;
-    }
+    if (value === null && cell?.formula) return NO_RESULT;
     const format = cell?.style?.numFmt ?? "";
     return ZEROS_FORMAT.test(format) &&
         Number.isSafeInteger(value) &&

@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { assertRefused, push, snapshotOf } from "./testing/folder.js";
+
+const STORES = [
+    { id: "007", name: "Main, north" },
+    { id: "2", name: 'Pipe 3" سكر' },
+];
+
+test("a table reads the same however it was saved", async () => {
+    const files = {
+        plain: 'id,name\n007,"Main, north"\n2,"Pipe 3"" سكر"\n',
+        "BOM and CRLF": '\uFEFFid,name\r\n007,"Main, north"\r\n2,Pipe 3" سكر',
+        semicolons: 'sep=;\nName;ID\nMain, north;007\n"Pipe 3"" سكر";٢',
+        tabs: 'x\tid\tname\n\t007\tMain, north\n\t2\tPipe 3" سكر',
+        "title and gaps":
+            'Stores, all, 2026\n\n I D , NAME \n,\n 007 , "Main, north" \n\n2,Pipe 3" سكر\n,,\n',
+        pages: 'id,name\r="007","Main, north",\rid,name\r2,Pipe 3" سكر,',
+    };
+    for (const [name, text] of Object.entries(files)) {
+        const { stores } = await snapshotOf({ "Stores.CSV": text });
+        assert.deepEqual(stores, STORES, name);
+    }
+});
+
+test("bytes that are not UTF-8 stop the upload until the encoding is set", async () => {
+    const files = {
+        "stores.csv": Buffer.from("id,name\n1,a\n2,\xD3\xDF\xD1", "latin1"),
+    };
+    await assertRefused(
+        files,
+        /stores\.csv, row 3, column "name": .*not UTF-8.*"encoding"/,
+    );
+    const { stores } = await snapshotOf({
+        ...files,
+        mapping: { encoding: "windows-1256" },
+    });
+    assert.equal(stores[1].name, "سكر");
+});
+
+test("Excel's Unicode text needs its encoding set too", async () => {
+    const files = {
+        "stores.tsv": Buffer.from("\uFEFFid\tname\r\n1\tسكر", "utf16le"),
+    };
+    await assertRefused(files, /stores\.tsv, row 1, column 1: .*"encoding"/);
+    const { stores } = await snapshotOf({
+        ...files,
+        mapping: { encoding: "utf-16" },
+    });
+    assert.deepEqual(stores, [{ id: "1", name: "سكر" }]);
+});
+
+test("an ambiguous cell is placed by file, row and column", async () => {
+    await assertRefused(
+        {
+            "summaries.csv": [
+                "Report",
+                "",
+                "Date;Currency;Sales",
+                "03/04/2026;USD;12,5",
+                "2026-04-05;USD;1.234",
+            ],
+        },
+        /summaries\.csv, row 4, column "Date": "03\/04\/2026".*"dateOrder"/,
+        /summaries\.csv, row 5, column "Sales": "1.234".*"decimalMark"/,
+    );
+});
+
+test("rows that stray commas or quotes would shift or swallow are refused", async () => {
+    const header = "id,kind,name,balanceA,balanceB";
+    await assertRefused(
+        { "parties.csv": [header, "1,client,A,5,", "2,client,B,1,200,"] },
+        /row 3.*6 cells, not 5/,
+    );
+    await assertRefused(
+        { "parties.csv": [header, '1,client,"A,5,', "2,client,B,6,"] },
+        /row 2, column 3: .*quotation mark/,
+    );
+    await assertRefused(
+        { "parties.csv": [header, '1,client,"A,5,', '2,client,B 3" x,6,'] },
+        /row 2.*quotation mark/,
+    );
+});
+
+test("missing, doubled and absent headers are named", async () => {
+    await assertRefused(
+        { "stores.csv": "id,title\n1,a" },
+        /no column "name" among "id", "title"/,
+    );
+    await assertRefused(
+        { "stores.csv": "id,name,Name\n1,a,b" },
+        /columns 2 and 3 share/,
+    );
+    await assertRefused({ "stores.csv": "" }, /stores\.csv: the file is empty/);
+});
+
+test("total rows are left out with a note, but a party called Total is kept", async () => {
+    const { stdout, stderr } = await push(
+        {
+            "parties.csv": [
+                "id,name,balanceA,Balance",
+                "TOTAL,Total,5,",
+                "2,B,6,",
+                "Total:,,11,",
+                ",الإجمالي,11,",
+            ],
+            mapping: { parties: { fixed: { kind: "supplier" } } },
+        },
+        { dryRun: true },
+    );
+    assert.match(stdout, /supplier +2 +11 +-/);
+    assert.match(stderr, /total rows left out: 4, 5/);
+    assert.match(stderr, /columns not read: "Balance"/);
+});
+
+test("a barcode that a spreadsheet has shortened is refused", () =>
+    assertRefused(
+        {
+            "materials.csv":
+                "id,storeId,name,qty,barcode\n1,s,Rice,4,6.281E+12",
+        },
+        /row 2, column "barcode": .*lost digits/,
+    ));
