@@ -102,11 +102,18 @@ test("a wipe removes kept files, downloads and printouts, and ends transfers", a
     const stalled = download(page, "u1", attachment("stalled"));
     await begun;
 
-    await page.evaluate(() => device.wipeFiles());
+    await page.evaluate(() => device.wipeFiles("u1"));
     assert.equal((await stalled).code, "download_failed");
     assert.equal(await uploaded(page, "u1", file), "file_missing");
     assert.equal((await download(page, "u1", attachment("a", ""))).status, 401);
     assert.equal(await page.locator("iframe").count(), 0);
+});
+
+test("a wipe leaves another user's unsent files", async t => {
+    const page = await open(t);
+    const file = await keep(page);
+    await page.evaluate(() => device.wipeFiles("u"));
+    assert.equal(await uploaded(page, "u1", file), "picture");
 });
 
 test("a CSV file is downloaded byte for byte under a safe name", async t => {

@@ -93,6 +93,10 @@ export const downloadFile = (userId, attachment) => {
     });
 };
 
-export const wipeFiles = async () => {
-    await Promise.all([KEPT_ROOT, CACHE_ROOT].map(removePath));
+/**
+ * Removes this user's kept files and everyone's cached ones. Another user's
+ * unsent tickets wait for them, as their session may only have expired.
+ */
+export const wipeFiles = async userId => {
+    await Promise.all([`${KEPT_ROOT}/${userId}`, CACHE_ROOT].map(removePath));
 };

@@ -108,7 +108,7 @@ describe("a download", () => {
     });
 
     test("that ends after sign-out leaves no file", async () => {
-        serve(() => files.wipeFiles().then(() => ({ statusCode: 200 })));
+        serve(() => files.wipeFiles("u1").then(() => ({ statusCode: 200 })));
         await expect(files.downloadFile("u1", ATTACHMENT)).rejects.toThrow();
         expect(fs.disk.size).toBe(0);
     });
@@ -120,7 +120,14 @@ test("a wipe removes drafts, kept files and downloads, and can be repeated", asy
     await files.downloadFile("u2", ATTACHMENT);
     expect(fs.disk.size).toBe(3);
 
-    await files.wipeFiles();
-    await files.wipeFiles();
+    await files.wipeFiles("u1");
+    await files.wipeFiles("u1");
     expect(fs.disk.size).toBe(0);
+});
+
+test("a wipe leaves another user's unsent files", async () => {
+    putDraft();
+    const file = await files.keepFile("u10", DRAFT);
+    await files.wipeFiles("u1");
+    expect((await files.uploadBody("u10", file)).byteLength).toBe(4);
 });

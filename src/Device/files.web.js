@@ -7,13 +7,14 @@ import { removePrintedDocument } from "./printing";
 // An agent opens attachments all day, and the outbox needs the space more.
 const MAX_DOWNLOADS = 100;
 const DOWNLOAD_ORDER = "downloads";
+const KEPT = "kept/";
 
 // Bytes are stored, as Safari's private windows cannot store a Blob.
 const store = idb.createStore("sales-portal-files", "files");
 
 let session = new AbortController();
 
-const keptKey = (userId, { id }) => `kept/${userId}/${id}`;
+const keptKey = (userId, { id }) => `${KEPT}${userId}/${id}`;
 
 export const keepFile = async (userId, draft) => {
     const file = describeDraft(draft);
@@ -82,10 +83,13 @@ export const downloadFile = (userId, attachment) => {
     });
 };
 
-export const wipeFiles = async () => {
+export const wipeFiles = async userId => {
     session.abort();
     session = new AbortController();
     forgetAllBlobs();
     removePrintedDocument();
-    await idb.clear(store);
+    const doomed = (await idb.keys(store)).filter(
+        key => !key.startsWith(KEPT) || key.startsWith(`${KEPT}${userId}/`),
+    );
+    await idb.delMany(doomed, store);
 };

@@ -81,7 +81,7 @@ test("each photo left out has its reason, and no copy outlives sign-out", async 
         "unreadable",
         "too_many",
     ]);
-    await wipeFiles();
+    await wipeFiles("u1");
     expect(disk.size).toBe(0);
 });
 

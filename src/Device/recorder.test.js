@@ -44,7 +44,7 @@ test("a 30 s recording is a small mono M4A that sign-out removes", async () => {
         preset: { bitRate: 32_000, sampleRate: 16_000 },
     });
     expect(isSessionActive()).toBe(false);
-    await wipeFiles();
+    await wipeFiles("u1");
     expect(disk.size).toBe(0);
 });
 

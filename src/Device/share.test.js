@@ -79,6 +79,6 @@ test("sign-out removes every shared file", async () => {
     await sharePdf(STATEMENT);
     await shareCsv({ name: "Stock", text: "a" });
     expect(disk.size).toBe(2);
-    await wipeFiles();
+    await wipeFiles("u1");
     expect(disk.size).toBe(0);
 });
