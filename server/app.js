@@ -9,6 +9,7 @@ import { api } from "./http/api.js";
 import { sendFailure } from "./http/failures.js";
 import { loggerOptions, logResponse } from "./http/logging.js";
 import { object, text } from "./http/schemas.js";
+import { closeWhenDrained } from "./http/shutdown.js";
 import { webApp } from "./http/webApp.js";
 import { scheduleChores } from "./jobs/chores.js";
 import { startJobs } from "./jobs/jobs.js";
@@ -49,6 +50,8 @@ export const buildApp = async ({
         requestTimeout: 15 * MINUTE,
         // Too long an id must reach its route's schema: 404 would mean a lost company.
         routerOptions: { maxParamLength: 16_384 },
+        // Its own 503 is not in our error format; such a request is served instead.
+        return503OnClosing: false,
         frameworkErrors: sendFailure,
         ajv: { customOptions: { allowUnionTypes: true } },
     });
@@ -71,6 +74,7 @@ export const buildApp = async ({
         await database.close();
     });
     scheduleChores(app);
+    closeWhenDrained(app);
 
     await app.register(swagger, { openapi: OPENAPI });
     await app.register(compress, {

@@ -7,9 +7,8 @@ const describeError = error => ({
     stack: error.stack?.split("\n").filter(line => /^\s+at /.test(line)),
 });
 
-export const loggerOptions = ({ logLevel, logStream }) => ({
+export const loggerOptions = ({ logLevel }) => ({
     level: logLevel,
-    stream: logStream,
     serializers: { err: describeError, req: () => {}, res: () => {} },
 });
 

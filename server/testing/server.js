@@ -32,7 +32,6 @@ export const startServer = async ({
     webDir = process.env.WEB_DIR,
     env,
     storage: shared,
-    logStream,
 } = {}) => {
     const storage = shared ?? (await createStorage(engine));
     const clock = createClock(now);
@@ -45,7 +44,7 @@ export const startServer = async ({
         ...env,
     };
     const app = await buildApp({
-        config: { ...readConfig(settings), logStream },
+        config: readConfig(settings),
         clock,
         sendCode: env?.SMTP_URL || env?.SMS_GATEWAY_URL ? undefined : keepCode,
     });
@@ -125,10 +124,7 @@ export const startServer = async ({
                 },
             }),
         close: async () => {
-            const closed = app.close();
-            // A browser keeps connections open that it has not used yet.
-            app.server.closeAllConnections();
-            await closed;
+            await app.close();
             if (!shared) await storage.remove();
         },
     };
