@@ -8,7 +8,7 @@ const checkValue = (value, name, depth) => {
     if (typeof value === "string" && !isStorableText(value)) {
         throw invalidInput(name, UNSTORABLE_REASON);
     }
-    if (typeof value !== "object" || value === null || Buffer.isBuffer(value)) {
+    if (typeof value !== "object" || value === null) {
         return;
     }
     if (depth > MAX_DEPTH) throw invalidInput(name, "is nested too deeply");

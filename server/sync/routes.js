@@ -1,7 +1,9 @@
+import { MAX_SYNC_BYTES } from "../../core/limits.js";
 import { recordSyncError } from "../companies/companies.js";
 import { ApiError, invalidInput } from "../errors.js";
 import { toApiError } from "../http/failures.js";
-import { createIntake } from "./intake.js";
+import { createIntake } from "../http/intake.js";
+import { bodyTooLarge } from "./body.js";
 import { syncBody, syncReply } from "./schema.js";
 
 const APPLY_SYNC = import.meta.resolve("./applySync.js");
@@ -16,11 +18,10 @@ const isGzip = ({ headers }) => {
 };
 
 export const sync = app => {
-    const intake = createIntake();
-
-    // The body is parsed and checked in the writing thread, so here it stays a stream.
-    app.removeAllContentTypeParsers();
-    app.addContentTypeParser("*", (request, stream, done) => done(null));
+    const intake = createIntake(app, {
+        maxBytes: MAX_SYNC_BYTES,
+        tooLarge: bodyTooLarge,
+    });
 
     const apply = request =>
         intake(request.raw, bytes =>
@@ -40,6 +41,7 @@ export const sync = app => {
                 body: syncBody,
                 response: { 200: syncReply },
             },
+            // The body is parsed and checked in the writing thread.
             validatorCompiler: () => () => true,
         },
         async request => {

@@ -23,3 +23,13 @@ export const material = (id, fields) => ({
     qty: "100",
     ...fields,
 });
+
+/** The body of POST /tickets. */
+export const ticket = (company, fields) => ({
+    id: crypto.randomUUID(),
+    companyId: company.id,
+    subject: "Printer",
+    description: "It prints blank invoices.",
+    category: "bug",
+    ...fields,
+});

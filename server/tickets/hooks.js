@@ -1,1 +1,1 @@
-export {};
+export { clearUnclaimed as chore } from "./attachments.js";

@@ -1,23 +1,24 @@
-// Receives sync bodies while keeping the bytes that wait in memory under one budget.
-import { MAX_SYNC_BYTES } from "../../core/limits.js";
+// Receives large bodies while keeping the bytes that wait in memory under one budget.
 import { invalidInput, unavailable } from "../errors.js";
-import { bodyTooLarge } from "./body.js";
 
-const BUDGET = 2 * MAX_SYNC_BYTES;
+const BUDGET = 64 * 1024 * 1024;
 // Routine syncs are small, and a burst of large ones must not shut them out.
 const SMALL_BODY = 256 * 1024;
-const SMALL_BUDGET = BUDGET + MAX_SYNC_BYTES;
+const SMALL_BUDGET = BUDGET * 1.5;
 
 const busy = () =>
     unavailable("busy", "The server is busy with other uploads. Try again.");
 
-export const createIntake = () => {
+/** Leaves the bodies of this scope's routes unread, and gives the function that reads one. */
+export const createIntake = (app, { maxBytes, tooLarge }) => {
     let held = 0;
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser("*", (request, stream, done) => done(null));
 
     /** Reads a request's body, and counts it against the budget until `use` is done. */
     return async (stream, use) => {
-        if (Number(stream.headers["content-length"]) > MAX_SYNC_BYTES) {
-            throw bodyTooLarge();
+        if (Number(stream.headers["content-length"]) > maxBytes) {
+            throw tooLarge();
         }
         const pieces = [];
         let size = 0;
@@ -32,7 +33,7 @@ export const createIntake = () => {
             const body = stream.iterator({ destroyOnReturn: false });
             for await (const piece of body) {
                 size += piece.length;
-                if (size > MAX_SYNC_BYTES) throw bodyTooLarge();
+                if (size > maxBytes) throw tooLarge();
                 const budget = size > SMALL_BODY ? BUDGET : SMALL_BUDGET;
                 // A refused body is read to its end, so that its sender gets the answer.
                 isRefused ||= held + piece.length > budget;
