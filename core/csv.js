@@ -6,26 +6,29 @@ import { toDecimal } from "./money.js";
 const BYTE_ORDER_MARK = "\uFEFF";
 const EXCEL_DIGITS = 15;
 
+const NUMBER = /^-?[\d.]+$/;
 const FORMULA = /^(\s*[=+\-@]|[\t\r\n])/;
 // Excel drops the zeros of 00123, and turns 1-2 into a date and 12E3 into 12000.
 const REWRITTEN = /^\d[\d ,./:%Ee+-]{0,250}$/;
 const SURVIVES = /^(0|[1-9]\d{0,10}|\d{4}-\d\d-\d\d( \d\d:\d\d)?)$/;
 
-/** Papa Parse escapes only strings, so this passes it by. */
-const verbatim = text => ({ toString: () => text });
-const asText = digits => verbatim(`="${digits}"`);
+const asText = digits => `="${digits}"`;
+
+const numberCell = units => {
+    const decimal = toDecimal(units);
+    const digits = decimal.replace(/\D/g, "").replace(/0+$/, "");
+    return digits.length > EXCEL_DIGITS ? asText(decimal) : decimal;
+};
+
+// Papa Parse's own escaping would also turn negative amounts into text.
+const textCell = text => {
+    if (FORMULA.test(text)) return `'${text}`;
+    return REWRITTEN.test(text) && !SURVIVES.test(text) ? asText(text) : text;
+};
 
 const toCell = value => {
-    if (typeof value === "bigint") {
-        const decimal = toDecimal(value);
-        const digits = decimal.replace(/\D/g, "").replace(/0+$/, "");
-        return (digits.length > EXCEL_DIGITS ? asText : verbatim)(decimal);
-    }
-    const isAtRisk =
-        typeof value === "string" &&
-        REWRITTEN.test(value) &&
-        !SURVIVES.test(value);
-    return isAtRisk ? asText(value) : value;
+    if (typeof value === "bigint") return numberCell(value);
+    return typeof value === "string" ? textCell(value) : value;
 };
 
 /**
@@ -38,8 +41,7 @@ export const toCsv = rows =>
         rows.map(row => row.map(toCell)),
         {
             newline: "\r\n",
-            escapeFormulae: FORMULA,
-            quotes: cell => typeof cell === "string",
+            quotes: cell => !NUMBER.test(cell),
         },
     ) +
     "\r\n";
