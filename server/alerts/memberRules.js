@@ -1,4 +1,5 @@
 // What decides whether a material is low or expiring for one member.
+import { sql } from "kysely";
 import { DEFAULT_ALERT_SETTINGS } from "../../core/alerts.js";
 import { SCALE } from "../../core/money.js";
 import { precompiled } from "../database/precompiled.js";
@@ -12,37 +13,39 @@ export const ofMember =
             eb(`${table}.userId`, "=", userId),
         ]);
 
-const memberRows = table =>
-    precompiled((db, slot) =>
-        db
-            .selectFrom(table)
-            .selectAll()
-            .where("companyId", "=", slot("companyId"))
-            .where("userId", "=", slot("userId")),
-    );
-
-const findSettings = memberRows("alertSettings");
-const findMaterialRules = memberRows("materialRules");
-
-export const readSettings = async (db, member) => {
-    const [row] = await findSettings(db, member);
-    if (!row) return DEFAULT_ALERT_SETTINGS;
-    return {
-        lowStock: Number(row.lowStock),
-        expiryDays: Number(row.expiryDays),
-        dailyReminders: Boolean(row.dailyReminders),
-    };
-};
+// One query, since it runs with every material search. The settings have no material.
+const findRules = precompiled((db, slot) => {
+    const member = { companyId: slot("companyId"), userId: slot("userId") };
+    const none = name => sql`null`.as(name);
+    return db
+        .selectFrom("alertSettings")
+        .select(["lowStock", "expiryDays", "dailyReminders"])
+        .select(["materialId", "minimum", "isMuted"].map(none))
+        .where(ofMember(member, "alertSettings"))
+        .unionAll(
+            db
+                .selectFrom("materialRules")
+                .select(["lowStock", "expiryDays", "dailyReminders"].map(none))
+                .select(["materialId", "minimum", "isMuted"])
+                .where(ofMember(member, "materialRules")),
+        );
+});
 
 /** `lowStock` and the values of `minimums` are units; `expiryDays` is a number. */
 export const readMemberRules = async (db, companyId, userId) => {
-    const settings = await readSettings(db, { companyId, userId });
+    let settings = DEFAULT_ALERT_SETTINGS;
     const minimums = new Map();
     const muted = new Set();
-    for (const rule of await findMaterialRules(db, { companyId, userId })) {
-        if (rule.minimum !== null) minimums.set(rule.materialId, rule.minimum);
-        if (rule.isMuted) muted.add(rule.materialId);
+    for (const row of await findRules(db, { companyId, userId })) {
+        if (row.materialId === null) settings = row;
+        if (row.minimum !== null) minimums.set(row.materialId, row.minimum);
+        if (row.isMuted) muted.add(row.materialId);
     }
-    const lowStock = BigInt(settings.lowStock) * SCALE;
-    return { ...settings, lowStock, minimums, muted };
+    return {
+        lowStock: BigInt(settings.lowStock) * SCALE,
+        expiryDays: Number(settings.expiryDays),
+        dailyReminders: Boolean(settings.dailyReminders),
+        minimums,
+        muted,
+    };
 };
