@@ -1,6 +1,6 @@
 // A coverage is `{ firstDay, lastDay }`: the days that syncs have reached, or nulls. A day
 // inside it with no records is zero. A day outside it has no data, which is not zero.
-import { earlier, later } from "./days.js";
+import { DAY, earlier, later } from "./days.js";
 
 /** The days of a range that are covered, or null if none is. */
 export const coveredPart = (range, { firstDay, lastDay }) => {
@@ -15,3 +15,6 @@ export const isCovered = (day, coverage) =>
 
 export const isWhollyCovered = ({ from, to }, coverage) =>
     isCovered(from, coverage) && isCovered(to, coverage);
+
+/** Whether the last sync is over 24 hours old. */
+export const isStale = (lastSyncAt, now) => now - Date.parse(lastSyncAt) > DAY;

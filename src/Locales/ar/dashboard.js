@@ -26,7 +26,7 @@ export default {
     chooseDay: "اختر يومًا",
     chooseDayFrom: "{{day}}. اختر يومًا",
     day: "التاريخ",
-    comparedWith: "مقارنةً بالفترة {{dates}}",
+    comparedWith: "مقارنةً مع {{dates}}",
     dayBefore: "اليوم السابق",
     before: "السابق",
     partOfBefore: "السابق (جزئي)",
@@ -36,7 +36,7 @@ export default {
     overPercent: "فوق {{percent}}",
     showExact: "عرض الأرقام كاملة",
     showShort: "اختصار الأرقام الكبيرة",
-    soFar: "أرقام اليوم حتى الآن، مقارنةً بيوم أمس كاملًا.",
+    soFar: "اليوم حتى الآن، مقارنةً بأمس",
     operations: "العمليات",
     sync: {
         last: "آخر مزامنة {{time}}",
@@ -92,7 +92,6 @@ export default {
         perDay: "{{metric}} يوميًا، {{currency}}",
         perMonth: "{{metric}} شهريًا، {{currency}}",
         total: "{{metric}}، {{dates}}",
-        previous: "الفترة السابقة",
         previousTotal: "{{dates}}: {{amount}}",
         estimatedProfit: "الربح (تقديري)",
         unfinished: "{{date}} (حتى الآن)",
@@ -102,9 +101,6 @@ export default {
         hint: "اسحب على الرسم لقراءة القيم.",
         dotted: "يشير الخط المنقّط إلى يوم أو شهر غير مكتمل.",
         empty: "لا بيانات لهذه الفترة",
-        highest: "الأعلى",
-        lowest: "الأدنى",
-        dailyAverage: "المتوسط اليومي",
         noGrowth: {
             noData: "لا تظهر نسبة النمو لعدم وجود بيانات للفترة السابقة.",
             partial:

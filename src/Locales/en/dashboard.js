@@ -31,7 +31,7 @@ export default {
     overPercent: "over {{percent}}",
     showExact: "Show exact figures",
     showShort: "Shorten large figures",
-    soFar: "Today so far, compared with all of yesterday.",
+    soFar: "Today so far, against yesterday",
     operations: "Operations",
     sync: {
         last: "Last synced {{time}}",
@@ -88,7 +88,6 @@ export default {
         perDay: "{{metric}} per day, {{currency}}",
         perMonth: "{{metric}} per month, {{currency}}",
         total: "{{metric}}, {{dates}}",
-        previous: "Previous period",
         previousTotal: "{{dates}}: {{amount}}",
         estimatedProfit: "Profit (estimated)",
         unfinished: "{{date}} (so far)",
@@ -98,9 +97,6 @@ export default {
         hint: "Drag across the chart to read a value.",
         dotted: "A dotted line leads to a day or month that is not complete.",
         empty: "No data for these dates",
-        highest: "Highest",
-        lowest: "Lowest",
-        dailyAverage: "Average per day",
         noGrowth: {
             noData: "No growth is shown, because the previous period has no data.",
             partial:

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import OptionChip from "../../Components/OptionChip";
+
+const ALL = "";
+
+/** Summaries have no store, so figures by store need operations as well as stores. */
+export const hasStoreFigures = company =>
+    company.hasOperations && company.stores.length > 1;
+
+/** A chosen store, for as long as the company still has it to choose. */
+export const storeOf = (company, storeId) =>
+    hasStoreFigures(company)
+        ? company.stores.find(({ id }) => id === storeId)
+        : undefined;
+
+const StoreChip = ({ company, value, onChange }) => {
+    const { t } = useTranslation();
+    if (!hasStoreFigures(company)) return null;
+    return (
+        <OptionChip
+            icon="storefront-outline"
+            title={t("common.store")}
+            options={[
+                { value: ALL, label: t("common.allStores") },
+                ...company.stores.map(({ id, name }) => ({
+                    value: id,
+                    label: name,
+                })),
+            ]}
+            value={value ?? ALL}
+            selected={Boolean(value)}
+            onChange={onChange}
+        />
+    );
+};
+
+export default StoreChip;

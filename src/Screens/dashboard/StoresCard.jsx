@@ -1,0 +1,163 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { coveredPart } from "../../../core/coverage";
+import { abs, compare, toUnits } from "../../../core/money";
+import { useStoreFigures } from "../../Api/summaries";
+import OptionChip from "../../Components/OptionChip";
+import QueryView from "../../Components/QueryView";
+import Txt from "../../Components/Txt";
+import { useFormat } from "../../Components/useFormat";
+import { space } from "../../Config/theme";
+import Amount from "./Amount";
+import AmountRow from "./AmountRow";
+import CurrencyChips, { currenciesAmong, currencyFrom } from "./CurrencyChips";
+import { METRIC_LOOKS, metricOptions, useOpenOperations } from "./metrics";
+import Section from "./Section";
+import ShareBar from "./ShareBar";
+
+/** Every store of the company, idle ones too, and any other that has figures. Largest first. */
+const rowsOf = (company, items, metric, currency, t) => {
+    const own = items.filter(item => item.currency === currency);
+    const names = new Map(company.stores.map(({ id, name }) => [id, name]));
+    const values = new Map(
+        own.map(item => [item.storeId, toUnits(item[metric])]),
+    );
+    const nameOf = id =>
+        id === null
+            ? t("dashboard.stores.none")
+            : t("dashboard.stores.unnamed", { id });
+    return [...new Set([...names.keys(), ...values.keys()])]
+        .map(id => ({
+            id,
+            name: names.get(id) ?? nameOf(id),
+            value: values.get(id) ?? 0n,
+        }))
+        .filter(row => names.has(row.id) || row.value !== 0n)
+        .sort((a, b) => compare(b.value, a.value));
+};
+
+const Comparison = ({ company, period, reply, metric, currency }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const openOperations = useOpenOperations();
+    const rows = rowsOf(company, reply.items, metric, currency, t);
+    const difference = toUnits(
+        reply.differences.find(row => row.currency === currency)?.[metric],
+    );
+    return (
+        <View testID={`stores-${currency}`}>
+            {rows.map(({ id, name, value }) => (
+                <AmountRow
+                    key={id ?? ""}
+                    strong
+                    label={name}
+                    amount={<Amount value={value} currency={currency} />}
+                    onPress={
+                        id &&
+                        (() =>
+                            openOperations(metric, period, {
+                                storeId: id,
+                                currency,
+                            }))
+                    }
+                >
+                    <ShareBar
+                        value={value}
+                        among={rows.map(row => row.value)}
+                        tone={METRIC_LOOKS[metric].tone}
+                    />
+                </AmountRow>
+            ))}
+            {difference ? (
+                <Txt variant="caption" tone="amber" style={styles.note}>
+                    {t(
+                        difference > 0n
+                            ? "dashboard.stores.companyHigher"
+                            : "dashboard.stores.companyLower",
+                        {
+                            amount: format.money(abs(difference), currency, {
+                                code: true,
+                            }),
+                        },
+                    )}
+                </Txt>
+            ) : null}
+        </View>
+    );
+};
+
+const StoresCard = ({ company, period }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const [metric, setMetric] = useState("sales");
+    const [chosenCurrency, setCurrency] = useState(null);
+    const query = useStoreFigures(period);
+    const currencies = currenciesAmong(company, query.data?.items ?? []);
+    const currency = currencyFrom(currencies, chosenCurrency);
+    const isCovered = query.data && coveredPart(period, query.data);
+    return (
+        <Section
+            testID="stores"
+            title={t("dashboard.stores.title")}
+            hint={format.range(period.from, period.to)}
+        >
+            <QueryView
+                compact
+                notice={false}
+                query={query}
+                isEmpty={({ items }) => items.length === 0}
+                empty={{
+                    icon: "storefront-outline",
+                    title: t(
+                        isCovered
+                            ? "dashboard.stores.empty"
+                            : "dashboard.charts.empty",
+                    ),
+                }}
+            >
+                {reply => (
+                    <>
+                        <View style={styles.controls}>
+                            <OptionChip
+                                title={t("dashboard.metric")}
+                                options={metricOptions(t)}
+                                value={metric}
+                                onChange={setMetric}
+                            />
+                            <CurrencyChips
+                                currencies={currencies}
+                                value={currency}
+                                onChange={setCurrency}
+                            />
+                        </View>
+                        <Comparison
+                            company={company}
+                            period={period}
+                            reply={reply}
+                            metric={metric}
+                            currency={currency}
+                        />
+                        {metric === "profit" ? (
+                            <Txt variant="caption" tone="muted">
+                                {t("dashboard.stores.estimated")}
+                            </Txt>
+                        ) : null}
+                    </>
+                )}
+            </QueryView>
+        </Section>
+    );
+};
+
+export default StoresCard;
+
+const styles = StyleSheet.create({
+    controls: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        columnGap: space.sm,
+    },
+    note: { marginTop: space.xs },
+});
