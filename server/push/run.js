@@ -17,6 +17,13 @@ const push = async (folder, options, staging, { env, stdout, log, wait }) => {
     exported.notes.forEach(note => log(note));
     const counted = withFigures(exported);
     const { requests, complete } = prepareRequests(counted, options);
+    if (options.complete) {
+        for (const part of exported.parts.filter(name => !complete[name])) {
+            log(
+                `--complete removes no ${part}: the export covers no certain day.`,
+            );
+        }
+    }
     if (options.dryRun && options.json) {
         await print(snapshotText(exported, complete, options));
         return;

@@ -11,8 +11,10 @@ const SCHEMA = `
 
 const listSql = order => `
     SELECT key, json, (
-        SELECT group_concat(json, ',' ORDER BY rowid) FROM children
-        WHERE children.part = @child AND children.key = records.key
+        SELECT group_concat(json) FROM (
+            SELECT json FROM children
+            WHERE children.part = @child AND children.key = records.key ORDER BY rowid
+        )
     ) AS children
     FROM records WHERE part = @part ORDER BY ${order}`;
 

@@ -6,8 +6,11 @@ import { workbookTables } from "./workbook.js";
 /** How far down the header is looked for. */
 const PREVIEW_ROWS = 50;
 
+/** DOS programs end a file with Ctrl+Z. */
+const BLANKS = new Set([undefined, null, "", "\x1A"]);
+
 const isFilled = cell =>
-    typeof cell === "string" ? cell.trim() !== "" : (cell ?? null) !== null;
+    !BLANKS.has(typeof cell === "string" ? cell.trim() : cell);
 
 /** How many rows share the commonest width, which a wrong delimiter rarely keeps up. */
 const evenness = rows => {
@@ -82,6 +85,20 @@ const refuseRivalSheets = (file, tables) => {
     );
 };
 
+/** Positions fit any row, so they cannot tell a header from a first record. */
+const refuseUnsureHeader = ({ file, entries }, names) => {
+    const isByPosition = entry =>
+        [...matchColumns(entry, names).indexes.keys()].every(
+            field => typeof entry.columns[field] === "number",
+        );
+    if (entries.length > 0 && entries.every(isByPosition)) {
+        throw errorAt(
+            { file },
+            'its columns are given by position, so set "header" to true or false in the mapping.',
+        );
+    }
+};
+
 const sharedSetting = ({ file, entries }, name) => {
     const values = new Set(entries.map(entry => entry[name]));
     values.delete(undefined);
@@ -111,6 +128,7 @@ export const openTable = async source => {
         (a, b) => byFit(a, b) || b.evenness - a.evenness,
     );
     refuseHeader(file, table, hasHeader);
+    if (header === undefined) refuseUnsureHeader(source, table.names);
 
     const { names, headerRow, delimiter, preview, faultOfCell } = table;
     const isData = ({ row, cells }) =>
@@ -120,9 +138,15 @@ export const openTable = async source => {
         !(hasHeader && names.every((name, index) => name === cells[index]));
     const widths = preview.filter(isData).map(row => row.cells.length);
     const unbounded = !delimiter || (!hasHeader && widths.length === 0);
-    const width = unbounded ? Infinity : hasHeader ? names.length : widths[0];
-    // Some programs end every data row with a delimiter, but not the header.
-    const longest = Math.max(width, Math.min(...widths, width + 1));
+    const width = unbounded
+        ? Infinity
+        : hasHeader
+          ? names.length
+          : (widths.find(count => count > 1) ?? 1);
+    // Some programs end every row but the header with a delimiter. An extra comma may
+    // just as well be that of an unquoted 1,200.
+    const endsRows = delimiter !== "," && widths.every(count => count > width);
+    const longest = endsRows ? width + 1 : width;
 
     const faultOfRow = cells => {
         if (!delimiter) return null;

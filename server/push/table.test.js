@@ -15,7 +15,8 @@ test("a table reads the same however it was saved", async () => {
         tabs: 'x\tid\tname\n\t007\tMain, north\n\t2\tPipe 3" سكر',
         "title and gaps":
             'Stores, all, 2026\n\n I D , NAME \n,\n 007 , "Main, north" \n\n2,Pipe 3" سكر\n,,\n',
-        pages: 'id,name\r="007","Main, north",\rid,name\r2,Pipe 3" سكر,',
+        "DOS report":
+            'id;name\r="007";Main, north;\rid;name\r2;Pipe 3" سكر;\r\x1A',
     };
     for (const [name, text] of Object.entries(files)) {
         const { stores } = await snapshotOf({ "Stores.CSV": text });
@@ -92,6 +93,16 @@ test("missing, doubled and absent headers are named", async () => {
         /columns 2 and 3 share/,
     );
     await assertRefused({ "stores.csv": "" }, /stores\.csv: the file is empty/);
+});
+
+test("columns by position do not cost a file its first row", async () => {
+    const files = header => ({
+        "stores.csv": "1,a\n2,b",
+        mapping: { header, stores: { columns: { id: 1, name: 2 } } },
+    });
+    await assertRefused(files(), /set "header" to true or false/);
+    assert.equal((await snapshotOf(files(false))).stores.length, 2);
+    assert.equal((await snapshotOf(files(true))).stores.length, 1);
 });
 
 test("total rows are left out with a note, but a party called Total is kept", async () => {
