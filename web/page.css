@@ -1,5 +1,3 @@
-@import "./fonts.css";
-
 html,
 body,
 #root {

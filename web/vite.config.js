@@ -1,6 +1,8 @@
 import path from "node:path";
 import react from "@vitejs/plugin-react";
 import { defineConfig, transformWithOxc } from "vite";
+import { trimmedFonts } from "./fonts.js";
+import { installable } from "./installable.js";
 
 const fromRoot = name => path.resolve(import.meta.dirname, "..", name);
 
@@ -19,7 +21,15 @@ const jsxInLibraries = {
 export default defineConfig(({ mode }) => ({
     root: fromRoot("web"),
     publicDir: fromRoot("assets/icons"),
-    plugins: [jsxInLibraries, react()],
+    plugins: [
+        jsxInLibraries,
+        react(),
+        trimmedFonts({
+            sourceFolder: fromRoot("src"),
+            fontFolder: fromRoot("assets/fonts"),
+        }),
+        installable(),
+    ],
     define: { __DEV__: mode !== "production", global: "globalThis" },
     resolve: {
         alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
@@ -28,8 +38,6 @@ export default defineConfig(({ mode }) => ({
     build: {
         outDir: fromRoot(process.env.WEB_DIR ?? "dist/web"),
         emptyOutDir: true,
-        // The server's content security policy allows no data: fonts.
-        assetsInlineLimit: 0,
         chunkSizeWarningLimit: 1600,
     },
 }));

@@ -116,10 +116,12 @@ export const useCompanyAll = (path, params, options) =>
 export const useCompanyList = (path, params, options) =>
     useList(useInActiveCompany(companyListQuery, path, params), options);
 
-const refreshWhere = isMatch =>
-    queryClient.invalidateQueries({
-        predicate: query => isMatch(query.queryKey),
-    });
+const refreshWhere = isMatch => {
+    const filter = { predicate: query => isMatch(query.queryKey) };
+    // A first answer that is still on its way may predate the change, yet pass for fresh.
+    queryClient.cancelQueries(filter);
+    return queryClient.invalidateQueries(filter);
+};
 
 export const refreshCompany = (companyId, pathPrefix = "") =>
     refreshWhere(

@@ -1,7 +1,7 @@
 import { wipeFiles } from "../Device/files";
 import { ifPossible } from "../Device/storage";
 import i18n from "../Locales";
-import { hasStoredUsers, userStorage } from "../Offline/userStorage";
+import { userStorage } from "../Offline/userStorage";
 import { currentUser } from "../stores/session";
 import { api } from "./client";
 import { beginSession, endSession } from "./localSession";
@@ -25,8 +25,10 @@ const runAll = steps => Promise.allSettled(steps.map(async step => step()));
 
 const wipeDevice = async user => {
     await endSession();
-    await ifPossible(userStorage(user.id).clear());
-    if (!(await ifPossible(hasStoredUsers()))) await ifPossible(wipeFiles());
+    await Promise.allSettled([
+        userStorage(user.id).clear(),
+        wipeFiles(user.id),
+    ]);
 };
 
 /** `lastSteps` run while the token still works. */

@@ -2,17 +2,17 @@ import { focusManager } from "@tanstack/react-query";
 import { onForegroundChange } from "../Device/foreground";
 import { onNetworkChange } from "../Device/network";
 import { ifPossible, readJson, writeJson } from "../Device/storage";
-import { setOffset, startClock, tick, useClock } from "../stores/clock";
+import { setCorrections, startClock, tick, useClock } from "../stores/clock";
 import { setOnline, useConnection } from "../stores/connection";
 import { restoreLanguage } from "./language";
 import { restoreSession } from "./localSession";
 import { queryClient } from "./queryClient";
 
-const OFFSET_KEY = "device/clockOffset";
+const CLOCK_KEY = "device/clock";
 
 const restoreClock = async () => {
-    const offset = await readJson(OFFSET_KEY);
-    if (Number.isFinite(offset)) setOffset(offset);
+    const corrections = await readJson(CLOCK_KEY);
+    if (Number.isFinite(corrections?.[0]?.offset)) setCorrections(corrections);
 };
 
 /** Reads what the device has kept. It never waits for the network, and never fails. */
@@ -31,9 +31,10 @@ const retryFailedQueries = () =>
 export const watchSurroundings = () => {
     const stops = [
         startClock(),
-        useClock.subscribe(({ offset }, before) => {
-            if (offset !== before.offset)
-                ifPossible(writeJson(OFFSET_KEY, offset));
+        useClock.subscribe(({ corrections }, before) => {
+            if (corrections !== before.corrections) {
+                ifPossible(writeJson(CLOCK_KEY, corrections));
+            }
         }),
         useConnection.subscribe(
             ({ isOnline }) => isOnline && retryFailedQueries(),

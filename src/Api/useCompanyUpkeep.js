@@ -4,8 +4,8 @@ import { useActiveCompany, useCompanies, useCompaniesQuery } from "./companies";
 import { keepOnlyCompanies } from "./localSession";
 import { refreshCompany } from "./queries";
 
-const versionOf = ({ id, revision, today, lastKnownDay, isPremium }) =>
-    [id, revision, today, lastKnownDay, isPremium].join();
+// Any field may bear on the figures but the time of a sync that changed nothing.
+const versionOf = ({ lastSyncAt, ...company }) => JSON.stringify(company);
 
 /**
  * Keeps the cache in step with the company list: drops lost companies, refreshes those

@@ -22,7 +22,9 @@ const FreshnessNotice = ({ query, style }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const isOnline = useIsOnline();
-    const shown = [query].flat().filter(each => each.dataUpdatedAt > 0);
+    const shown = [query]
+        .flat()
+        .filter(each => each.dataUpdatedAt > 0 && !each.error?.isGone);
     const isFetching = shown.some(isRefreshing);
     const isSlow =
         useDebounced(isFetching, isFetching ? SLOW_REFRESH : 0) && isFetching;
@@ -37,8 +39,14 @@ const FreshnessNotice = ({ query, style }) => {
 
     const oldest = Math.min(...shown.map(each => each.dataUpdatedAt));
     const time = format.dateTime(toServerTime(oldest));
+    const retry = {
+        label: t("common.retry"),
+        onPress: () =>
+            shown.filter(refreshError).forEach(each => each.refetch()),
+    };
     return (
         <Notice
+            action={kind === "outdated" ? retry : null}
             {...NOTICES[kind]}
             text={t(`state.${kind}`, { time })}
             style={style}

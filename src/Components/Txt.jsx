@@ -1,10 +1,12 @@
-import { StyleSheet, Text } from "react-native";
+import { Platform, StyleSheet, Text } from "react-native";
 import { colorOf, fonts, typeScale } from "../Config/theme";
 import { textSides } from "../Device/direction";
 import { useLanguage } from "./useLanguage";
 
 const USUAL_WEIGHTS = { display: "bold", title: "bold", heading: "semibold" };
 const MOST_SCALING = 2;
+// A phone falls back on its own font for other scripts; a browser would use a serif.
+const FALLBACK = Platform.OS === "web" ? ", sans-serif" : "";
 const composed = new Map();
 
 // A registered style is a class in the browser, which is far cheaper than an inline one.
@@ -33,7 +35,7 @@ const Txt = ({
     ...props
 }) => {
     const { language, direction } = useLanguage();
-    const font = fonts[face ?? language][weight];
+    const font = fonts[face ?? language][weight] + FALLBACK;
     const side = textSides(direction)[align] ?? align;
     return (
         <Text

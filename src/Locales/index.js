@@ -1,7 +1,6 @@
-// Hermes has no Intl.PluralRules, without which Arabic plurals are silently wrong.
-import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
+import "../Device/pluralRules";
 import ar from "./ar";
 import { isolate } from "./bidi";
 import en from "./en";

@@ -7,11 +7,9 @@ import {
 } from "../Device/storage";
 import { currentUser } from "../stores/session";
 
-const ALL_USERS = "user/";
-
 /** One user's own values. They outlast an expired session and go at sign-out. */
 export const userStorage = (userId = currentUser().id) => {
-    const base = `${ALL_USERS}${userId}/`;
+    const base = `user/${userId}/`;
     return {
         get: key => readJson(base + key),
         set: (key, value) => writeJson(base + key, value),
@@ -21,7 +19,3 @@ export const userStorage = (userId = currentUser().id) => {
         clear: () => removeUnder(base),
     };
 };
-
-/** Whether any user has something stored, such as tickets that wait for their return. */
-export const hasStoredUsers = async () =>
-    (await keysUnder(ALL_USERS)).length > 0;

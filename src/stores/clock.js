@@ -3,23 +3,42 @@ import { MINUTE } from "../../core/days";
 
 // A Date header is cut to the second and is late by the trip, so small changes are noise.
 const TOLERANCE = 5_000;
+const MOST_CORRECTIONS = 20;
 
-/** `offset` is how far the server's clock is ahead of the phone's, which may be wrong. */
-export const useClock = create(() => ({ offset: 0, now: Date.now() }));
+/**
+ * The phone's clock may be wrong, and may be reset. Each of the `corrections`, newest
+ * first, says how far the server's was ahead of it (`offset`) from a time on (`since`).
+ */
+export const useClock = create(() => ({
+    corrections: [{ since: 0, offset: 0 }],
+    now: Date.now(),
+}));
 
-export const toServerTime = phoneTime => phoneTime + useClock.getState().offset;
+export const serverNow = () =>
+    Date.now() + useClock.getState().corrections[0].offset;
 
-export const serverNow = () => toServerTime(Date.now());
+/** The server's time at a past moment that the phone's clock marked. */
+export const toServerTime = phoneTime => {
+    const { corrections } = useClock.getState();
+    const then =
+        corrections.find(({ since }) => since <= phoneTime) ??
+        corrections[corrections.length - 1];
+    return phoneTime + then.offset;
+};
 
 /** The server's time, to the minute. */
 export const useNow = () => useClock(state => state.now);
 
-export const setOffset = offset =>
-    useClock.setState({ offset, now: Date.now() + offset });
+export const setCorrections = corrections =>
+    useClock.setState({ corrections, now: Date.now() + corrections[0].offset });
 
 export const noteServerTime = instant => {
     if (Math.abs(instant - serverNow()) > TOLERANCE) {
-        setOffset(instant - Date.now());
+        const since = Date.now();
+        const earlier = useClock
+            .getState()
+            .corrections.slice(0, MOST_CORRECTIONS - 1);
+        setCorrections([{ since, offset: instant - since }, ...earlier]);
     }
 };
 

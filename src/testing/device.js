@@ -1,12 +1,16 @@
 // Importing this gives each test a phone on which the app has never run.
-import { cleanup } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, cleanup } from "@testing-library/react-native";
 import { beginSession, endSession } from "../Api/localSession";
 import { storage } from "../Device/storage";
 import i18n from "../Locales";
-import { setOffset } from "../stores/clock";
+import { setCorrections } from "../stores/clock";
 import { setOnline } from "../stores/connection";
 import { fakeUser, NOW } from "./fake/base";
 import { fakeApi } from "./fakeApi";
+
+// Answers reach the screen from a timer, which React would report as outside the test.
+notifyManager.setNotifyFunction(notify => act(() => void notify()));
 
 export const credentialsOf = (role = "customer") => {
     if (fakeApi.state.user.role !== role) fakeApi.state.user = fakeUser(role);
@@ -18,7 +22,7 @@ export const credentialsOf = (role = "customer") => {
 export const startSession = role => beginSession(credentialsOf(role));
 
 beforeEach(async () => {
-    setOffset(Date.parse(NOW) - Date.now());
+    setCorrections([{ since: 0, offset: Date.parse(NOW) - Date.now() }]);
     setOnline(true);
     await i18n.changeLanguage("en");
 });

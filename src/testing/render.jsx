@@ -12,10 +12,13 @@ import { saveCredentials } from "../Device/token";
 import i18n from "../Locales";
 import Providers from "../Providers";
 import { linkingFor } from "../Routes/linking";
+import { useUser } from "../stores/session";
 import { credentialsOf, startSession } from "./device";
 import { fakeApi } from "./fakeApi";
 
 const { Navigator, Screen } = createNativeStackNavigator();
+
+const WhileSignedIn = ({ children }) => (useUser() ? children : null);
 
 /** Launches the whole app against the fake API, on the screen at `path`. */
 export const renderApp = async ({
@@ -45,7 +48,9 @@ export const renderPart = async (part, { language = "en", role } = {}) => {
         <Providers>
             <NavigationContainer>
                 <Navigator screenOptions={{ headerShown: false }}>
-                    <Screen name="Part">{() => children}</Screen>
+                    <Screen name="Part">
+                        {() => <WhileSignedIn>{children}</WhileSignedIn>}
+                    </Screen>
                 </Navigator>
             </NavigationContainer>
         </Providers>

@@ -25,7 +25,7 @@ const SettingsScreen = ({ unsentCount, signOutSteps }) => {
                 <Card padded={false}>
                     <ListRow
                         icon="account"
-                        title={user.displayName}
+                        title={user.authSubject}
                         hint={t(`settings.role.${user.role}`)}
                     />
                 </Card>

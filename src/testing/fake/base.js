@@ -7,7 +7,8 @@ export const CUSTOMER_CODE = "ABCD-EFGH-JKMN";
 
 export const fakeUser = (role = "customer", id = `${role}-1`) => ({
     id,
-    displayName: `${id}@example.com`,
+    authSubject: `${id}@example.com`,
+    displayName: id,
     role,
     locale: "en",
     createdAt: "2026-01-05T08:00:00.000Z",

@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, without which Arabic plurals are silently wrong.
+import "intl-pluralrules";
