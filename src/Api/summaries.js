@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { later } from "../../core/days";
 import { rangeBefore } from "../../core/periodFigures";
 import { chartPeriod, dashboardPeriod } from "../../core/periods";
-import { companyQuery, prefetch, useCompanyQuery } from "./queries";
+import { companyQuery, prefetch } from "./queries";
 import { queryClient } from "./queryClient";
 
 const SUMMARIES = "/summaries";
@@ -47,20 +47,30 @@ export const useLatestDay = company => {
     return storedDays.length > 0 ? storedDays.reduce(later) : company.today;
 };
 
-export const useStoreFigures = ({ from, to }) =>
-    useCompanyQuery("/store-figures", { from, to });
+const breakdownQuery = (company, name, { from, to }, storeId) =>
+    companyQuery(company.id, `/${name}`, { from, to, storeId });
 
-/** `path` is "/best-sellers" or "/top-clients". */
-export const useRanking = (path, { from, to }, storeId) =>
-    useCompanyQuery(path, { from, to, storeId });
+/** `name` is "store-figures", "best-sellers" or "top-clients". */
+export const useBreakdown = (...subject) =>
+    useQuery(breakdownQuery(...subject));
 
-export const fetchSummariesAhead = company =>
-    Promise.all(
+/** Summaries have no store, so figures by store need operations as well as stores. */
+export const hasStoreFigures = company =>
+    company.hasOperations && company.stores.length > 1;
+
+export const fetchDashboardAhead = company => {
+    const { today } = company;
+    const breakdowns = [
+        ...(hasStoreFigures(company) ? ["store-figures"] : []),
+        ...(company.hasOperations ? ["best-sellers", "top-clients"] : []),
+    ];
+    return Promise.all(
         [
-            dayQuery(company, company.today),
-            ...periodQueries(
-                company,
-                chartPeriod(FIRST_CHART_RANGE, company.today),
+            dayQuery(company, today),
+            ...breakdowns.map(name =>
+                breakdownQuery(company, name, { from: today, to: today }),
             ),
+            ...periodQueries(company, chartPeriod(FIRST_CHART_RANGE, today)),
         ].map(prefetch),
     );
+};

@@ -9,7 +9,7 @@ import { labelledIndexes } from "./scale";
 export const TICK_HEIGHT = 24;
 const MOST_SCALING = 1.3;
 const DATE_WIDTH = 64;
-const MONTH_WIDTH = 48;
+const MONTH_WIDTHS = { en: 40, ar: 52 };
 
 const Label = props => (
     <Txt
@@ -41,7 +41,8 @@ export const ValueAxis = ({ ticks, currency }) => {
 export const DateAxis = ({ dates, by, geometry }) => {
     const format = useFormat();
     const scaling = Math.min(useWindowDimensions().fontScale, MOST_SCALING);
-    const width = (by === "day" ? DATE_WIDTH : MONTH_WIDTH) * scaling;
+    const width =
+        (by === "day" ? DATE_WIDTH : MONTH_WIDTHS[format.language]) * scaling;
     const indexes = labelledIndexes(dates.length, geometry.band, width);
     const yearAt = place => dates[indexes[place]]?.slice(0, 4);
     return (

@@ -27,7 +27,7 @@ const Line = ({
         ),
     );
     return (
-        <G opacity={faint ? 0.7 : 1}>
+        <G opacity={faint ? 0.5 : 1}>
             {isFilled ? (
                 <Path
                     d={areaPath(runs, plot, geometry)}

@@ -16,7 +16,6 @@ const RangeChips = ({ value, onChange, today, min }) => {
     return (
         <>
             <Chips
-                wrap
                 label={t("dashboard.period")}
                 options={[...CHART_RANGES, CUSTOM].map(name => ({
                     value: name,

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { METRICS } from "../../../core/figures";
 import { figuresOver, rangeBefore } from "../../../core/periodFigures";
 import { chartPeriod } from "../../../core/periods";
@@ -12,6 +12,7 @@ import {
 } from "../../Api/summaries";
 import Card from "../../Components/Card";
 import RangeChips from "../../Components/Chart/RangeChips";
+import Chips from "../../Components/Chips";
 import QueryView from "../../Components/QueryView";
 import ScrollBody from "../../Components/ScrollBody";
 import Segments from "../../Components/Segments";
@@ -24,6 +25,18 @@ import CurrencyChips, { currencyFrom } from "./CurrencyChips";
 import MetricChart from "./MetricChart";
 import { metricOptions } from "./metrics";
 import StoreChip, { storeOf } from "./StoreChip";
+
+const NARROWEST_SEGMENTS = 360;
+
+/** Chips slide sideways where four segments would not fit on one line. */
+const MetricChoice = props => {
+    const { width, fontScale } = useWindowDimensions();
+    return width / fontScale < NARROWEST_SEGMENTS ? (
+        <Chips {...props} />
+    ) : (
+        <Segments {...props} />
+    );
+};
 
 const ChartsScreen = ({ route: { params = {} } }) => {
     const { t } = useTranslation();
@@ -53,7 +66,7 @@ const ChartsScreen = ({ route: { params = {} } }) => {
             onRefresh={refresh}
         >
             <ScrollBody onRefresh={refresh} style={styles.body}>
-                <Segments
+                <MetricChoice
                     label={t("dashboard.metric")}
                     options={metricOptions(t)}
                     value={metric}

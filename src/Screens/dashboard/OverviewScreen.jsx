@@ -34,14 +34,16 @@ const CurrencyFigures = ({ row: { currency, now, before } }) => {
         <View style={styles.currency}>
             {METRICS.map(metric => (
                 <View key={metric} style={styles.line}>
-                    <Txt tone="muted" style={styles.label}>
-                        {labelOf(metric)}
-                    </Txt>
-                    <View>
-                        <Change
-                            metric={metric}
-                            percent={growthOf(now, before, metric).percent}
-                        />
+                    <View style={styles.words}>
+                        <Txt tone="muted" style={styles.label}>
+                            {labelOf(metric)}
+                        </Txt>
+                        <View>
+                            <Change
+                                metric={metric}
+                                percent={growthOf(now, before, metric).percent}
+                            />
+                        </View>
                     </View>
                     <Amount
                         value={now[metric]}
@@ -141,6 +143,14 @@ const styles = StyleSheet.create({
         flexWrap: "wrap",
         alignItems: "center",
         columnGap: space.sm,
+    },
+    words: {
+        flexGrow: 1,
+        flexBasis: 90,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: space.xs,
     },
     label: { minWidth: 76, flexShrink: 1 },
     amount: { marginStart: "auto" },

@@ -2,17 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { coveredPart } from "../../../core/coverage";
 import { toUnits } from "../../../core/money";
-import { useRanking } from "../../Api/summaries";
+import { useBreakdown } from "../../Api/summaries";
 import Figure from "../../Components/Figure";
-import QueryView from "../../Components/QueryView";
 import Txt from "../../Components/Txt";
 import { useFormat } from "../../Components/useFormat";
 import Amount from "./Amount";
 import AmountRow from "./AmountRow";
 import CurrencyChips, { currenciesAmong, currencyFrom } from "./CurrencyChips";
 import Section from "./Section";
+import SectionData from "./SectionData";
 import ShareBar from "./ShareBar";
 
 export const RANKINGS = [
@@ -75,7 +74,7 @@ const RankingCard = ({ ranking, company, period, store }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const [chosenCurrency, setCurrency] = useState(null);
-    const query = useRanking(`/${ranking.name}`, period, store?.id);
+    const query = useBreakdown(company, ranking.name, period, store?.id);
     const currencies = currenciesAmong(company, query.data?.items ?? []);
     const currency = currencyFrom(currencies, chosenCurrency);
     return (
@@ -93,19 +92,12 @@ const RankingCard = ({ ranking, company, period, store }) => {
                 />
             }
         >
-            <QueryView
-                compact
-                notice={false}
+            <SectionData
                 query={query}
-                isEmpty={({ items }) => items.length === 0}
-                empty={{
-                    icon: ranking.icon,
-                    title: t(
-                        coveredPart(period, company)
-                            ? ranking.empty
-                            : "dashboard.charts.empty",
-                    ),
-                }}
+                period={period}
+                coverage={company}
+                icon={ranking.icon}
+                emptyTitle={t(ranking.empty)}
             >
                 {({ items }) => (
                     <>
@@ -122,7 +114,7 @@ const RankingCard = ({ ranking, company, period, store }) => {
                         ) : null}
                     </>
                 )}
-            </QueryView>
+            </SectionData>
         </Section>
     );
 };

@@ -1,11 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { hasStoreFigures } from "../../Api/summaries";
 import OptionChip from "../../Components/OptionChip";
 
 const ALL = "";
-
-/** Summaries have no store, so figures by store need operations as well as stores. */
-export const hasStoreFigures = company =>
-    company.hasOperations && company.stores.length > 1;
 
 /** A chosen store, for as long as the company still has it to choose. */
 export const storeOf = (company, storeId) =>

@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { coveredPart } from "../../../core/coverage";
 import { abs, compare, toUnits } from "../../../core/money";
-import { useStoreFigures } from "../../Api/summaries";
+import { useBreakdown } from "../../Api/summaries";
 import OptionChip from "../../Components/OptionChip";
-import QueryView from "../../Components/QueryView";
 import Txt from "../../Components/Txt";
 import { useFormat } from "../../Components/useFormat";
 import { space } from "../../Config/theme";
@@ -14,6 +12,7 @@ import AmountRow from "./AmountRow";
 import CurrencyChips, { currenciesAmong, currencyFrom } from "./CurrencyChips";
 import { METRIC_LOOKS, metricOptions, useOpenOperations } from "./metrics";
 import Section from "./Section";
+import SectionData from "./SectionData";
 import ShareBar from "./ShareBar";
 
 /** Every store of the company, idle ones too, and any other that has figures. Largest first. */
@@ -92,29 +91,21 @@ const StoresCard = ({ company, period }) => {
     const format = useFormat();
     const [metric, setMetric] = useState("sales");
     const [chosenCurrency, setCurrency] = useState(null);
-    const query = useStoreFigures(period);
+    const query = useBreakdown(company, "store-figures", period);
     const currencies = currenciesAmong(company, query.data?.items ?? []);
     const currency = currencyFrom(currencies, chosenCurrency);
-    const isCovered = query.data && coveredPart(period, query.data);
     return (
         <Section
             testID="stores"
             title={t("dashboard.stores.title")}
             hint={format.range(period.from, period.to)}
         >
-            <QueryView
-                compact
-                notice={false}
+            <SectionData
                 query={query}
-                isEmpty={({ items }) => items.length === 0}
-                empty={{
-                    icon: "storefront-outline",
-                    title: t(
-                        isCovered
-                            ? "dashboard.stores.empty"
-                            : "dashboard.charts.empty",
-                    ),
-                }}
+                period={period}
+                coverage={query.data}
+                icon="storefront-outline"
+                emptyTitle={t("dashboard.stores.empty")}
             >
                 {reply => (
                     <>
@@ -145,7 +136,7 @@ const StoresCard = ({ company, period }) => {
                         ) : null}
                     </>
                 )}
-            </QueryView>
+            </SectionData>
         </Section>
     );
 };

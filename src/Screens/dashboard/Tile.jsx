@@ -11,11 +11,17 @@ import Amount from "./Amount";
 import Change from "./Change";
 import { METRIC_LOOKS } from "./metrics";
 
+const SIZES = {
+    usual: { icon: 40, figure: "title", trend: 52, padding: 12 },
+    narrow: { icon: 28, figure: "subtitle", trend: 36, padding: 10 },
+};
+
 const CurrencyFigures = ({
     metric,
     row: { currency, now, before, trend },
     words,
     short,
+    size,
 }) => {
     const { t } = useTranslation();
     const format = useFormat();
@@ -29,14 +35,14 @@ const CurrencyFigures = ({
         <View testID={`tile-${metric}-${currency}`} style={styles.currency}>
             {now ? (
                 <Amount
-                    variant="title"
+                    variant={size.figure}
                     value={now[metric]}
                     currency={currency}
                     short={short}
                 />
             ) : (
                 <View style={styles.lack}>
-                    <Txt variant="subtitle" weight="semibold" tone="muted">
+                    <Txt weight="semibold" tone="muted">
                         {words.noData}
                     </Txt>
                     <Txt face="figures" variant="caption" tone="muted">
@@ -57,7 +63,7 @@ const CurrencyFigures = ({
                         <Sparkline
                             values={values}
                             tone={METRIC_LOOKS[metric].tone}
-                            width={52}
+                            width={size.trend}
                             height={22}
                         />
                     </View>
@@ -67,8 +73,9 @@ const CurrencyFigures = ({
     );
 };
 
-const Tile = ({ metric, rows, words, short, onPress, style }) => {
+const Tile = ({ metric, rows, words, short, isNarrow, onPress, style }) => {
     const { t } = useTranslation();
+    const size = isNarrow ? SIZES.narrow : SIZES.usual;
     const { icon, tone } = METRIC_LOOKS[metric];
     const isEstimated =
         metric === "profit" && rows.some(row => row.now?.profitEstimated);
@@ -77,10 +84,10 @@ const Tile = ({ metric, rows, words, short, onPress, style }) => {
             testID={`tile-${metric}`}
             onPress={onPress}
             padded={false}
-            style={[styles.tile, style]}
+            style={[styles.tile, { padding: size.padding }, style]}
         >
             <View style={styles.head}>
-                <IconTile gradient icon={icon} tone={tone} />
+                <IconTile gradient icon={icon} tone={tone} size={size.icon} />
                 <View style={styles.name}>
                     <Txt weight="semibold">
                         {t(`dashboard.metrics.${metric}`)}
@@ -102,6 +109,7 @@ const Tile = ({ metric, rows, words, short, onPress, style }) => {
                         row={row}
                         words={words}
                         short={short}
+                        size={size}
                     />
                 </View>
             ))}
@@ -112,7 +120,7 @@ const Tile = ({ metric, rows, words, short, onPress, style }) => {
 export default Tile;
 
 const styles = StyleSheet.create({
-    tile: { gap: space.sm, padding: 12 },
+    tile: { gap: space.sm },
     head: { flexDirection: "row", alignItems: "center", gap: space.sm },
     name: { flex: 1 },
     block: { flexGrow: 1 },

@@ -11,7 +11,9 @@ import { useOpenOperations } from "./metrics";
 import ProfitSheet from "./ProfitSheet";
 import Tile from "./Tile";
 
+// Window widths, at the usual text size.
 const NARROWEST_PAIR = 300;
+const ROOMY_PAIR = 375;
 
 const wordsFor = ({ name, to }, { lastDay }, today, t) => {
     const dayBefore = t(
@@ -51,7 +53,9 @@ const Tiles = ({ company, period, storeId, replies }) => {
 
     return (
         <View style={styles.section}>
-            <CoverageNote period={period} coverage={replies[0]} />
+            {period.name === "day" ? null : (
+                <CoverageNote period={period} coverage={replies[0]} />
+            )}
             <View style={styles.grid}>
                 {METRICS.map(metric => (
                     <Tile
@@ -60,6 +64,7 @@ const Tiles = ({ company, period, storeId, replies }) => {
                         rows={rows}
                         words={words}
                         short={!isExact}
+                        isNarrow={isPaired && width / fontScale < ROOMY_PAIR}
                         style={isPaired ? styles.half : styles.whole}
                         onPress={() =>
                             metric === "profit"

@@ -1,4 +1,4 @@
-import { fetchSummariesAhead } from "../../Api/summaries";
+import { fetchDashboardAhead } from "../../Api/summaries";
 import ChartsScreen from "./ChartsScreen";
 import DashboardScreen from "./DashboardScreen";
 import OverviewScreen from "./OverviewScreen";
@@ -16,5 +16,5 @@ export default {
         { name: "Charts", path: "charts", component: ChartsScreen },
         { name: "Overview", path: "companies", component: OverviewScreen },
     ],
-    fetchAhead: fetchSummariesAhead,
+    fetchAhead: fetchDashboardAhead,
 };
