@@ -52,10 +52,10 @@ test("the demo signs people in by printed codes, and leaves nothing behind", asy
         const visitor = createClient(url);
         bodyOf(await visitor.post("/auth/code", { contact }));
         const code = await printed(new RegExp(`code for ${contact}: (\\d{6})`));
-        const { token, user } = bodyOf(
+        const { token } = bodyOf(
             await visitor.post("/auth/verify", { contact, code }),
         );
-        return { ...createClient(url, token), user };
+        return createClient(url, token);
     };
 
     const owner = await signIn(OWNER);
@@ -64,7 +64,18 @@ test("the demo signs people in by printed codes, and leaves nothing behind", asy
         false,
         true,
     ]);
-    assert.equal((await signIn(AGENT)).user.role, "agent");
+    const wholesaler = items.find(company => company.isPremium);
+    const watches = await owner.read(`/companies/${wholesaler.id}/watches`);
+    assert.equal(watches.items.length, 1);
+
+    const agent = await signIn(AGENT);
+    const tickets = await agent.readAll("/tickets");
+    assert.deepEqual(tickets.map(ticket => ticket.status).sort(), [
+        "answered",
+        "closed",
+        "open",
+        "waiting",
+    ]);
 
     const newcomer = await signIn("new@example.com");
     const customerCode = await printed(/(\S+) +Two Rivers Wholesale/);
