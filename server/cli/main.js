@@ -6,6 +6,7 @@ import { addCompanyCommands, addMemberCommands } from "./company.js";
 import { addDemoCommand } from "./demo.js";
 import { addPushCommand } from "./push.js";
 import { addServeCommand } from "./serve.js";
+import { addStorageCommands } from "./storage.js";
 
 const program = new Command("sales-portal")
     .description("Run and administer the Sales Portal server")
@@ -18,6 +19,7 @@ addCompanyCommands(program);
 addMemberCommands(program);
 addAgentCommands(program);
 addPushCommand(program);
+addStorageCommands(program);
 
 try {
     await program.parseAsync();

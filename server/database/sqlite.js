@@ -52,6 +52,14 @@ class WritingDriver extends SqliteDriver {
             }
         }
     }
+
+    // SQLite rolls back by itself on a full disk. Failing here would hide that cause.
+    async rollbackTransaction(connection) {
+        await super.rollbackTransaction(connection).catch(error => {
+            if (!error.message.includes("no transaction is active"))
+                throw error;
+        });
+    }
 }
 
 /** SQLite can roll back schema changes; this lets Kysely's migrator rely on it. */

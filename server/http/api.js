@@ -11,7 +11,7 @@ import * as operations from "../operations/routes.js";
 import * as summaries from "../summaries/routes.js";
 import * as sync from "../sync/routes.js";
 import * as tickets from "../tickets/routes.js";
-import { checkRange, checkText } from "./input.js";
+import { checkValues, checkText } from "./input.js";
 import { errorReply, object, recordId } from "./schemas.js";
 
 const SUBJECTS = {
@@ -59,7 +59,7 @@ export const api = async app => {
         done();
     });
     app.addHook("preValidation", checkText);
-    app.addHook("preHandler", checkRange);
+    app.addHook("preHandler", checkValues);
 
     app.get("/openapi.json", { schema: { hide: true } }, async () =>
         app.swagger(),

@@ -23,7 +23,14 @@ export const checkText = async ({ params, query, body }) => {
     checkValue(body, "body", 0);
 };
 
-export const checkRange = async ({ query }) => {
+/** What a schema cannot say, checked after it. */
+export const checkValues = async ({ query, body }) => {
+    for (const [name, value] of Object.entries({ ...query, ...body })) {
+        // Ajv turns "1e400" into Infinity, and then skips its own range checks.
+        if (value === Infinity || value === -Infinity) {
+            throw invalidInput(name, "is too large");
+        }
+    }
     if (query.from > query.to) {
         throw invalidInput("from", "must not be after to");
     }
