@@ -1,1 +1,65 @@
-export default {};
+export default {
+    title: "العمليات",
+    one: "العملية",
+    search: "الرقم أو اسم الحساب",
+    filters: "التصفية",
+    type: "النوع",
+    dates: "الفترة",
+    types: {
+        sale: "المبيعات",
+        purchase: "المشتريات",
+        expense: "المصروفات",
+        receipt: "المقبوضات",
+        payment: "المدفوعات",
+    },
+    returnOf: { sale: "مرتجع بيع", purchase: "مرتجع شراء" },
+    periods: {
+        any: "كل الفترات",
+        day: "اليوم",
+        week: "هذا الأسبوع",
+        month: "هذا الشهر",
+        lastMonth: "الشهر الماضي",
+        year: "هذه السنة",
+        custom: "فترة مخصصة",
+    },
+    count_zero: "لا عمليات",
+    count_one: "عملية واحدة",
+    count_two: "عمليتان",
+    count_few: "{{number}} عمليات",
+    count_many: "{{number}} عملية",
+    count_other: "{{number}} عملية",
+    reportedMore:
+        "{{type}} في الصفحة الرئيسية {{reported}} بحسب الملخصات اليومية لبرنامج سطح المكتب، أي أكثر بمقدار {{gap}} من العمليات التي أرسلها.",
+    reportedLess:
+        "{{type}} في الصفحة الرئيسية {{reported}} بحسب الملخصات اليومية لبرنامج سطح المكتب، أي أقل بمقدار {{gap}} من العمليات التي أرسلها.",
+    storedSearch:
+        "شمل البحث السجلات المحفوظة على هذا الجهاز فقط ({{number}})، وقد توجد نتائج أخرى.",
+    empty: {
+        none: "لا توجد عمليات",
+        noMatches: "لا توجد نتائج مطابقة",
+        noData: "لا توجد بيانات بعد",
+        summariesOnly: "لم تُرسَل أي عمليات",
+    },
+    emptyHint: {
+        none: "جرّب فترة أخرى أو خفّف التصفية.",
+        noMatches: "تحقّق من الكتابة أو جرّب فترة أخرى.",
+        noData: "تظهر البيانات هنا بعد مزامنة برنامج سطح المكتب.",
+        summariesOnly:
+            "يرسل برنامج سطح المكتب ملخصات يومية فقط، وستظهر العمليات هنا عندما يزامنها أيضًا.",
+    },
+    party: {
+        client: "عميل",
+        supplier: "مورّد",
+        unknown: "غير موجود في الحسابات المتزامنة",
+    },
+    note: "ملاحظة",
+    lines_zero: "لا بنود",
+    lines_one: "بند واحد",
+    lines_two: "بندان",
+    lines_few: "{{number}} بنود",
+    lines_many: "{{number}} بندًا",
+    lines_other: "{{number}} بند",
+    remainder: "خصومات ورسوم",
+    paid: "المدفوع فورًا",
+    effects: "الأثر على رصيد الحساب",
+};
