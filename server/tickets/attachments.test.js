@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { it } from "node:test";
 import { DAY } from "../../core/days.js";
 import { MAX_PHOTO_BYTES } from "../../core/media.js";
@@ -50,6 +51,25 @@ onEachEngine("attachments", server => {
 
         await owner.delete("/me");
         assert.equal(await fetchStatus(agent, photo), 404);
+    });
+
+    it("include the phones' clips, whatever brand their container has", async () => {
+        const user = await server.signIn();
+        const clip = readFileSync(
+            new URL(
+                "../../native/testing/media/phone-clip.m4a",
+                import.meta.url,
+            ),
+        );
+        // Android writes "isom", which passes for video, and iOS writes "M4A ".
+        for (const brand of ["isom", "mp42", "M4A "]) {
+            clip.write(brand, 8);
+            const { kind, type, durationSec } = await upload(user, clip);
+            assert.deepEqual(
+                [kind, type, durationSec],
+                ["audio", "audio/mp4", 2],
+            );
+        }
     });
 
     it("are refused with the cause", async () => {
