@@ -1,15 +1,17 @@
 // An alert in words, for the server's `text` and the app's rows alike.
 //
 // A reader is `{ language, today, format }`. `format` writes values for the surface they
-// go to: `quantity(decimal, unit)`, `money(decimal or units, currency, { signed })`,
+// go to: `quantity(decimal, unit)`, `money(decimal or units, currency, { exact, signed })`,
 // `day(day)` and `name(text)`.
 import ar from "./alertWords/ar.js";
 import en from "./alertWords/en.js";
+import { sideOf } from "./balances.js";
 import { daysBetween } from "./days.js";
 import { abs, toUnits } from "./money.js";
 
 const WORDS = { en, ar };
 const MOST_LINES = 4;
+const EXACT = { exact: true };
 
 const stockValues = ({ qty, unit, storeName }, { words, format }) => ({
     qty: format.quantity(qty, unit),
@@ -40,10 +42,8 @@ const lotLine = (lot, reader) => {
 /** Who owes whom, since a sign alone means opposite things for clients and suppliers. */
 const standing = (balance, currency, partyKind, { words, format }) => {
     const units = toUnits(balance);
-    const amount = format.money(abs(units), currency, {});
-    if (units === 0n) return words.settled(amount);
-    const isOwedToCompany = units > 0n === (partyKind === "client");
-    return isOwedToCompany ? words.owesYou(amount) : words.youOwe(amount);
+    const amount = format.money(abs(units), currency, EXACT);
+    return words[sideOf(partyKind, units) ?? "settled"](amount);
 };
 
 const changeLines = (change, partyKind, reader) => {
@@ -57,13 +57,14 @@ const changeLines = (change, partyKind, reader) => {
             : words.changed({
                   currency,
                   difference: format.money(difference, currency, {
+                      ...EXACT,
                       signed: true,
                   }),
                   before: inWords(before),
                   after,
               });
     return crossed
-        ? [line, words[crossed](format.money(limit, currency, {}))]
+        ? [line, words[crossed](format.money(limit, currency, EXACT))]
         : [line];
 };
 

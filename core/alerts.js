@@ -16,6 +16,14 @@ export const ALERT_SETTING_RANGES = {
 /** A watch's optional amounts, in the company's currency A or B. */
 export const WATCH_OPTIONS = ["minChangeA", "limitA", "minChangeB", "limitB"];
 
+/** Those that apply to a company, each as `{ name, option, currency }`. */
+export const watchOptionsOf = company =>
+    WATCH_OPTIONS.map(name => ({
+        name,
+        option: name.slice(0, -1),
+        currency: company[`currency${name.slice(-1)}`],
+    })).filter(({ currency }) => currency);
+
 /** For each member of a company. */
 export const MAX_WATCHES = 500;
 export const MAX_MATERIAL_RULES = 2000;

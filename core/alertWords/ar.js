@@ -22,8 +22,8 @@ export default {
     expired: ({ lot, date, count }) =>
         `${lot} انتهت صلاحيتها في ${date}، قبل ${days(count)}`,
     more: count => `وغيرها (${count})`,
-    owesYou: amount => `مدين لك بـ ${amount}`,
-    youOwe: amount => `أنت مدين له بـ ${amount}`,
+    receivable: amount => `مدين لك بـ ${amount}`,
+    payable: amount => `أنت مدين له بـ ${amount}`,
     settled: amount => `الحساب مسدَّد ${amount}`,
     changed: ({ currency, difference, before, after }) =>
         `${currency} ${difference}: ${after} (سابقًا: ${before})`,

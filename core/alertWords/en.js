@@ -16,8 +16,8 @@ export default {
     expired: ({ lot, date, count }) =>
         `${lot} expired on ${date}, ${days(count)} ago`,
     more: count => `and ${count} more`,
-    owesYou: amount => `owes you ${amount}`,
-    youOwe: amount => `you owe ${amount}`,
+    receivable: amount => `owes you ${amount}`,
+    payable: amount => `you owe ${amount}`,
     settled: amount => `settled at ${amount}`,
     changed: ({ currency, difference, before, after }) =>
         `${currency} ${difference}: ${after} (before: ${before})`,

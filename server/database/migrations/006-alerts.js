@@ -2,12 +2,12 @@ const MEMBER = ["companyId", "userId"];
 
 export const up = async ({ createTable, createIndex }) => {
     /** Its rows go when the member is revoked or deletes their account. */
-    const createMemberTable = (name, key, columns) =>
+    const createMemberTable = (name, key, columns, { isNarrow = true } = {}) =>
         createTable(name, {
             columns: { companyId: "text", userId: "text", ...columns },
             key: [...MEMBER, ...key],
             belongsTo: [[MEMBER, "memberships", MEMBER]],
-            isNarrow: true,
+            isNarrow,
         });
 
     await createMemberTable("alertSettings", [], {
@@ -35,18 +35,24 @@ export const up = async ({ createTable, createIndex }) => {
         limitB: "int?",
     });
 
-    await createMemberTable("alerts", ["seq"], {
-        // Counted per company under its lock, so alerts commit in this order.
-        seq: "int",
-        kind: "text",
-        refId: "text",
-        day: "text",
-        // "open", "resolved" or "muted".
-        status: "text",
-        isRead: "int",
-        createdAt: "text",
-        params: "text",
-    });
+    await createMemberTable(
+        "alerts",
+        ["seq"],
+        {
+            // Counted per company under its lock, so alerts commit in this order.
+            seq: "int",
+            kind: "text",
+            refId: "text",
+            day: "text",
+            // "open", "resolved" or "muted".
+            status: "text",
+            isRead: "int",
+            createdAt: "text",
+            params: "text",
+        },
+        // Stored in its key's order, it would be scanned by SQLite in spite of the indexes.
+        { isNarrow: false },
+    );
     await createIndex("alerts", [...MEMBER, "refId"]);
     await createIndex("alerts", [
         ...MEMBER,
