@@ -24,13 +24,13 @@ import { requirePermission } from "./permissions";
 const STOP_AT_SECONDS = MAX_CLIP_SECONDS - 0.25;
 
 // AAC in MP4, the one compact format it writes. Every browser plays it.
-const OUTPUT = {
+const output = () => ({
     format: FileFormat.M4A,
     channelCount: 1,
     preset: { ...FilePreset.Low, sampleRate: SAMPLE_RATE, bitRate: BIT_RATE },
     directory: FileDirectory.Cache,
     subDirectory: `${CACHE_FOLDER}/drafts`,
-};
+});
 
 // The library returns its failures instead of throwing them.
 const succeeded = result => {
@@ -49,7 +49,7 @@ const openRecorder = async () => {
             iosMode: "default",
         });
         await AudioManager.setAudioSessionActivity(true);
-        succeeded(recorder.enableFileOutput(OUTPUT));
+        succeeded(recorder.enableFileOutput(output()));
         succeeded(await recorder.start({ fileNameOverride: uuid() }));
         return recorder;
     } catch (cause) {
