@@ -21,7 +21,7 @@ import { useRefresh } from "../../Components/useRefresh";
 import { space } from "../../Config/theme";
 import ChartSummary from "./ChartSummary";
 import CoverageNote from "./CoverageNote";
-import CurrencyChips, { currencyFrom } from "./CurrencyChips";
+import CurrencyChips, { currencyFrom } from "../../Components/CurrencyChips";
 import MetricChart from "./MetricChart";
 import { metricOptions } from "./metrics";
 import StoreChip, { storeOf } from "./StoreChip";

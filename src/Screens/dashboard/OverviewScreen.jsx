@@ -19,7 +19,7 @@ import Amount from "./Amount";
 import Change from "./Change";
 import CoverageNote from "./CoverageNote";
 import PeriodChips from "./PeriodChips";
-import Section from "./Section";
+import Section from "../../Components/Section";
 import { LastSynced } from "./SyncState";
 
 const CurrencyFigures = ({ row: { currency, now, before } }) => {

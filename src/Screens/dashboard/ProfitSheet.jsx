@@ -7,7 +7,7 @@ import Sheet from "../../Components/Sheet";
 import Txt from "../../Components/Txt";
 import { useFormat } from "../../Components/useFormat";
 import Amount from "./Amount";
-import AmountRow from "./AmountRow";
+import AmountRow from "../../Components/AmountRow";
 import { useOpenOperations } from "./metrics";
 
 const SIGNS = { sales: 1n, purchases: -1n, expenses: -1n };

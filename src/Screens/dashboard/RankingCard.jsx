@@ -8,11 +8,14 @@ import Figure from "../../Components/Figure";
 import Txt from "../../Components/Txt";
 import { useFormat } from "../../Components/useFormat";
 import Amount from "./Amount";
-import AmountRow from "./AmountRow";
-import CurrencyChips, { currenciesAmong, currencyFrom } from "./CurrencyChips";
-import Section from "./Section";
+import AmountRow from "../../Components/AmountRow";
+import CurrencyChips, {
+    currenciesAmong,
+    currencyFrom,
+} from "../../Components/CurrencyChips";
+import Section from "../../Components/Section";
 import SectionData from "./SectionData";
-import ShareBar from "./ShareBar";
+import ShareBar from "../../Components/ShareBar";
 
 export const RANKINGS = [
     {

@@ -8,12 +8,15 @@ import Txt from "../../Components/Txt";
 import { useFormat } from "../../Components/useFormat";
 import { space } from "../../Config/theme";
 import Amount from "./Amount";
-import AmountRow from "./AmountRow";
-import CurrencyChips, { currenciesAmong, currencyFrom } from "./CurrencyChips";
+import AmountRow from "../../Components/AmountRow";
+import CurrencyChips, {
+    currenciesAmong,
+    currencyFrom,
+} from "../../Components/CurrencyChips";
 import { METRIC_LOOKS, metricOptions, useOpenOperations } from "./metrics";
-import Section from "./Section";
+import Section from "../../Components/Section";
 import SectionData from "./SectionData";
-import ShareBar from "./ShareBar";
+import ShareBar from "../../Components/ShareBar";
 
 /** Every store of the company, idle ones too, and any other that has figures. Largest first. */
 const rowsOf = (company, items, metric, currency, t) => {

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useOperation } from "../../Api/operations";
-import AmountRow from "../dashboard/AmountRow";
+import AmountRow from "../../Components/AmountRow";
 import Card from "../../Components/Card";
 import Money from "../../Components/Money";
 import PagedList from "../../Components/PagedList";

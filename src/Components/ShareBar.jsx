@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { abs } from "../../../core/money";
-import { radius, tones } from "../../Config/theme";
+import { abs } from "../../core/money";
+import { radius, tones } from "../Config/theme";
 
 /** An amount's size beside the largest of `among`. A loss is red. */
 const ShareBar = ({ value, among, tone }) => {

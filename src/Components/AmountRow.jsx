@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import Icon from "../../Components/Icon";
-import Touchable from "../../Components/Touchable";
-import Txt from "../../Components/Txt";
-import { layout, space } from "../../Config/theme";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+import Txt from "./Txt";
+import { layout, space } from "../Config/theme";
 
 /** A name with an amount at its end, which drops below when the two do not fit. */
 const AmountRow = ({

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import Chips from "../../Components/Chips";
+import Chips from "./Chips";
 
 /** The company's currencies in its own order, less those that none of `items` is in. */
 export const currenciesAmong = (company, items) =>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import Card from "../../Components/Card";
-import Txt from "../../Components/Txt";
-import { space } from "../../Config/theme";
+import Card from "./Card";
+import Txt from "./Txt";
+import { space } from "../Config/theme";
 
 /** A titled card. Its `control` sits at the end of the title. */
 const Section = ({ title, hint, control, children, ...props }) => (
