@@ -1,8 +1,8 @@
 // An alert in words, for the server's `text` and the app's rows alike.
 //
 // A reader is `{ language, today, format }`. `format` writes values for the surface they
-// go to: `quantity(decimal, unit)`, `money(decimal or units, currency, { exact, signed })`,
-// `day(day)` and `name(text)`.
+// go to: `quantity(decimal, unit)`, `day(day)`, `name(text)` and
+// `money(decimal or units, currency, { exact, signed, code })`.
 import ar from "./alertWords/ar.js";
 import en from "./alertWords/en.js";
 import { sideOf } from "./balances.js";
@@ -11,7 +11,6 @@ import { abs, toUnits } from "./money.js";
 
 const WORDS = { en, ar };
 const MOST_LINES = 4;
-const EXACT = { exact: true };
 
 const stockValues = ({ qty, unit, storeName }, { words, format }) => ({
     qty: format.quantity(qty, unit),
@@ -39,33 +38,27 @@ const lotLine = (lot, reader) => {
     return daysLeft > 0 ? words.expires(values) : words.expired(values);
 };
 
-/** Who owes whom, since a sign alone means opposite things for clients and suppliers. */
-const standing = (balance, currency, partyKind, { words, format }) => {
-    const units = toUnits(balance);
-    const amount = format.money(abs(units), currency, EXACT);
-    return words[sideOf(partyKind, units) ?? "settled"](amount);
-};
-
-const changeLines = (change, partyKind, reader) => {
-    const { words, format } = reader;
-    const { currency, before, difference, crossed, limit } = change;
-    const inWords = balance => standing(balance, currency, partyKind, reader);
-    const after = inWords(change.after);
-    const line =
+const changeLines = (change, partyKind, { words, format }) => {
+    const { currency, before, after, difference, crossed, limit } = change;
+    const money = (value, options) =>
+        format.money(value, currency, { exact: true, ...options });
+    // In words, since a sign means opposite things for a client and a supplier.
+    const standing = (balance, options) => {
+        const units = toUnits(balance);
+        return words[sideOf(partyKind, units) ?? "settled"](
+            money(abs(units), options),
+        );
+    };
+    return [
+        words.now(standing(after, { code: true })),
         before === null
-            ? words.firstKnown({ currency, after })
-            : words.changed({
-                  currency,
-                  difference: format.money(difference, currency, {
-                      ...EXACT,
-                      signed: true,
-                  }),
-                  before: inWords(before),
-                  after,
-              });
-    return crossed
-        ? [line, words[crossed](format.money(limit, currency, EXACT))]
-        : [line];
+            ? words.unknownBefore
+            : words.before(
+                  standing(before),
+                  money(difference, { signed: true }),
+              ),
+        ...(crossed ? [words[crossed](money(limit, { code: true }))] : []),
+    ];
 };
 
 /** The worst come first, so a long list loses only its tail. */

@@ -6,6 +6,7 @@ const days = count =>
         many: `${count} يومًا`,
     })[new Intl.PluralRules("ar").select(count)] ?? `${count} يوم`;
 
+// Each line starts with an Arabic word, from which a phone or browser takes its direction.
 export default {
     separator: "؛ ",
     resolved: "زال السبب. كان التنبيه:",
@@ -15,20 +16,20 @@ export default {
     out: ({ qty, place, threshold }) =>
         `نفد المخزون${place}: ${qty}، والحد الأدنى ${threshold}`,
     lot: ({ number, qty, place }) =>
-        number ? `الدفعة ${number} (${qty}${place})` : `دفعة (${qty}${place})`,
-    expiresToday: ({ lot, date }) => `${lot} تنتهي صلاحيتها اليوم، ${date}`,
+        `${qty}${place}${number ? `، الدفعة ${number}` : ""}`,
+    expiresToday: ({ lot, date }) => `تنتهي الصلاحية اليوم (${date}): ${lot}`,
     expires: ({ lot, date, count }) =>
-        `${lot} تنتهي صلاحيتها في ${date}، بعد ${days(count)}`,
+        `تنتهي الصلاحية بعد ${days(count)} (${date}): ${lot}`,
     expired: ({ lot, date, count }) =>
-        `${lot} انتهت صلاحيتها في ${date}، قبل ${days(count)}`,
+        `انتهت الصلاحية قبل ${days(count)} (${date}): ${lot}`,
     more: count => `وغيرها (${count})`,
     receivable: amount => `مدين لك بـ ${amount}`,
     payable: amount => `أنت مدين له بـ ${amount}`,
     settled: amount => `الحساب مسدَّد ${amount}`,
-    changed: ({ currency, difference, before, after }) =>
-        `${currency} ${difference}: ${after} (سابقًا: ${before})`,
-    firstKnown: ({ currency, after }) =>
-        `${currency}: ${after} (سابقًا: غير معروف)`,
+    now: standing => `الآن: ${standing}`,
+    before: (standing, difference) =>
+        `سابقًا: ${standing}، والفرق ${difference}`,
+    unknownBefore: "سابقًا: غير معروف",
     above: limit => `تجاوز الرصيد السقف الذي حددته: ${limit}`,
     below: limit => `عاد الرصيد ضمن السقف الذي حددته: ${limit}`,
 };

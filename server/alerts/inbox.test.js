@@ -144,7 +144,7 @@ onEachEngine("Notifications", server => {
             {},
             { "accept-language": "ar-IQ,ar" },
         );
-        assert.match(body.items[0].text, /الفرع.*بعد يومين$/);
+        assert.match(body.items[0].text, /بعد يومين.*الفرع/);
         assert.deepEqual(await shop.alerts({ language: "ar" }), body.items);
     });
 

@@ -50,10 +50,11 @@ const plainFormat = language => {
                 .filter(Boolean)
                 .map(name)
                 .join(" "),
-        money: (value, currency, { signed }) => {
+        money: (value, currency, { signed, code }) => {
             const units = typeof value === "bigint" ? value : toUnits(value);
             const sign = signed && units > 0n ? "+" : "";
-            return name(sign + formatExactAmount(units, currency));
+            const amount = sign + formatExactAmount(units, currency);
+            return name(code ? `${amount} ${currency}` : amount);
         },
     };
 };

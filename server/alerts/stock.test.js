@@ -77,8 +77,8 @@ onEachEngine("Stock alerts", server => {
         assert.deepEqual(
             (await shop.alerts()).map(alert => alert.text),
             [
-                "Item today: Lot L1 (2 bag in Main) expires today, 2026-03-10",
-                "Item last: Lot L1 (2 bag in Main) expires on 2026-04-09, in 30 days",
+                "Item today: Expires today (2026-03-10): 2 bag in Main, lot L1",
+                "Item last: Expires in 30 days (2026-04-09): 2 bag in Main, lot L1",
             ],
         );
     });

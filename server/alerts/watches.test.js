@@ -42,7 +42,7 @@ onEachEngine("Balance watches", server => {
         );
         assert.equal(
             alert.text,
-            "Corner Shop: USD +150.50: owes you 650.50 (before: owes you 500.00); IQD -1,020: you owe 1,000 (before: owes you 20)",
+            "Corner Shop: Now owes you 650.50 USD; Before: owes you 500.00, difference +150.50; Now you owe 1,000 IQD; Before: owes you 20, difference -1,020",
         );
     });
 
@@ -100,7 +100,7 @@ onEachEngine("Balance watches", server => {
         await shop.balance("30", { kind: "supplier" });
         assert.match(
             (await shop.alerts())[0].text,
-            /you owe 30.00 \(before: owes you 500.00\)/,
+            /you owe 30.00 USD; Before: owes you 500.00/,
         );
     });
 

@@ -1,25 +1,17 @@
 import { DAY } from "../../../core/days.js";
 import { bodyOf } from "../../testing/client.js";
+import * as records from "../../testing/records.js";
 
-export const material = (id, qty, extras) => ({
-    id,
-    storeId: "s1",
-    name: `Item ${id}`,
-    unit: "bag",
-    qty: String(qty),
-    ...extras,
-});
+export const material = (id, qty, fields) =>
+    records.material(id, {
+        name: `Item ${id}`,
+        unit: "bag",
+        qty: String(qty),
+        ...fields,
+    });
 
 export const manyLow = count =>
     Array.from({ length: count }, (_, index) => material(`m${index}`, 1));
-
-export const party = (balanceA, extras) => ({
-    id: "p1",
-    kind: "client",
-    name: "Corner Shop",
-    balanceA,
-    ...extras,
-});
 
 /** A company with one linked owner, and short ways to drive both. */
 export const openShop = async (server, options) => {
@@ -39,7 +31,16 @@ export const openShop = async (server, options) => {
         owner,
         sync,
         stock: (...materials) => sync({ materials }),
-        balance: (...args) => sync({ parties: [party(...args)] }),
+        balance: (balanceA, fields) =>
+            sync({
+                parties: [
+                    records.party("p1", {
+                        name: "Corner Shop",
+                        balanceA,
+                        ...fields,
+                    }),
+                ],
+            }),
         alerts: (query, reader = owner) =>
             reader.readAll("/notifications", {
                 companyId: company.id,

@@ -7,6 +7,7 @@ export default {
     resolved: "زال السبب",
     including: "منها {{names}}",
     comma: "، ",
+    news: "تنبيهات جديدة",
     tapToSee: "اضغط لعرضها.",
     dismiss: "إخفاء",
     showMore: "عرض المزيد",

@@ -8,6 +8,7 @@ export default {
     resolved: "Resolved",
     including: "Including {{names}}",
     comma: ", ",
+    news: "New alerts",
     tapToSee: "Tap to see them.",
     dismiss: "Dismiss",
     showMore: "Show more",

@@ -32,14 +32,15 @@ const useBatchWords = batch => {
             source,
         };
     }
-    const [title, ...others] = [...new Set(batch.map(item => item.kind))].map(
-        kind =>
-            groupTitle(t, format, {
-                kind,
-                count: countOf(batch.filter(item => item.kind === kind)),
-            }),
+    const counts = [...new Set(batch.map(item => item.kind))].map(kind =>
+        groupTitle(t, format, {
+            kind,
+            count: countOf(batch.filter(item => item.kind === kind)),
+        }),
     );
-    return { title, text: others.join("\n") || t("alerts.tapToSee"), source };
+    return counts.length === 1
+        ? { title: counts[0], text: t("alerts.tapToSee"), source }
+        : { title: t("alerts.news"), text: counts.join("\n"), source };
 };
 
 /** One banner for one batch, over whatever screen is open. */

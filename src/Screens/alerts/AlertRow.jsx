@@ -17,6 +17,7 @@ const AlertRow = ({ alert }) => {
                 companyName && format.name(companyName),
             ]}
             isUnread={alert.isUnread}
+            isResolved={alert.resolved}
             onPress={() => openAlert(alert)}
         />
     );

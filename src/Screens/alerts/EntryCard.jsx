@@ -8,7 +8,15 @@ import Txt from "../../Components/Txt";
 import { space } from "../../Config/theme";
 
 /** One line of the list: an alert, or a group of them. */
-const EntryCard = ({ look, title, details, lines, isUnread, ...card }) => {
+const EntryCard = ({
+    look,
+    title,
+    details,
+    lines,
+    isUnread,
+    isResolved,
+    ...card
+}) => {
     const { t } = useTranslation();
     return (
         <Card {...card} style={styles.card}>
@@ -28,7 +36,7 @@ const EntryCard = ({ look, title, details, lines, isUnread, ...card }) => {
                     )}
                 </View>
                 {lines.map((line, index) => (
-                    <Txt key={index} tone={isUnread ? "ink" : "muted"}>
+                    <Txt key={index} tone={isResolved ? "muted" : "ink"}>
                         {line}
                     </Txt>
                 ))}

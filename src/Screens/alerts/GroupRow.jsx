@@ -34,6 +34,7 @@ const GroupRow = ({ group }) => {
                 companyName && format.name(companyName),
             ]}
             isUnread={isUnread}
+            isResolved={resolved}
             onPress={open}
         />
     );
