@@ -58,3 +58,20 @@ export const movementsOf = (operation, effects) => {
     const amount = (CLIENT_SIGN[type] ?? 0n) * unsettledPart(operation);
     return amount === 0n ? [] : [{ currency, amount, isStated: false }];
 };
+
+const signOf = balance => {
+    if (balance === null) return "?";
+    if (balance === 0n) return "0";
+    return balance > 0n ? "+" : "-";
+};
+
+/** A character for each of the company's currencies: "+?" owes in one, unknown in the other. */
+export const signsOf = (party, fields) =>
+    fields.map(({ field }) => signOf(party[field])).join("");
+
+/** A party that owes in one currency and is in credit in the other has both statuses. */
+export const SIGNS_OF_STATUS = {
+    owing: ["+", "++", "+-", "+0", "+?", "-+", "0+", "?+"],
+    credit: ["-", "--", "-+", "-0", "-?", "+-", "0-", "?-"],
+    settled: ["0", "00", "0?", "?0"],
+};

@@ -1,5 +1,10 @@
 import { sql } from "kysely";
-import { balanceFieldsOf, SIDES, sideOf } from "../../core/balances.js";
+import {
+    balanceFieldsOf,
+    SIGNS_OF_STATUS,
+    SIDES,
+    sideOf,
+} from "../../core/balances.js";
 import { abs, compare, toDecimal } from "../../core/money.js";
 import { PARTY_KINDS } from "../../core/records.js";
 import { searchWords } from "../../core/search.js";
@@ -7,12 +12,7 @@ import { precompiled } from "../database/precompiled.js";
 import { holdsEveryWord } from "../database/sql.js";
 import { gone, invalidInput } from "../errors.js";
 import { pageOf, readCursor } from "../http/paging.js";
-import {
-    balanceOfRank,
-    RANK_OF,
-    SIGNS_OF_STATUS,
-    UNKNOWN_RANK,
-} from "./standings.js";
+import { balanceOfRank, RANK_OF, UNKNOWN_RANK } from "./standings.js";
 
 const LARGEST_COUNT = 5;
 const SHOWN =

@@ -1,6 +1,6 @@
 // The rows of the party list. Each sort is one ascending key, so a page is an index range.
 import { sql } from "kysely";
-import { PAYMENT_TYPE } from "../../core/balances.js";
+import { PAYMENT_TYPE, signsOf } from "../../core/balances.js";
 import { dayOf } from "../../core/days.js";
 import { deleteRows, upsertRows } from "../database/bulk.js";
 
@@ -13,23 +13,6 @@ export const RANK_OF = { balanceA: "rankA", balanceB: "rankB" };
 
 const rankOf = balance => (balance === null ? UNKNOWN_RANK : -balance);
 export const balanceOfRank = rank => (rank === UNKNOWN_RANK ? null : -rank);
-
-const signOf = balance => {
-    if (balance === null) return "?";
-    if (balance === 0n) return "0";
-    return balance > 0n ? "+" : "-";
-};
-
-/** A character for each of the company's currencies: "+?" owes in one, unknown in the other. */
-export const signsOf = (party, fields) =>
-    fields.map(({ field }) => signOf(party[field])).join("");
-
-/** A party that owes in one currency and is in credit in the other has both statuses. */
-export const SIGNS_OF_STATUS = {
-    owing: ["+", "++", "+-", "+0", "+?", "-+", "0+", "?+"],
-    credit: ["-", "--", "-+", "-0", "-?", "+-", "0-", "?-"],
-    settled: ["0", "00", "0?", "?0"],
-};
 
 const lastPayment = sql`(
     select max(date) from "partyPayments" as payments

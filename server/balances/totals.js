@@ -1,7 +1,12 @@
 // Balances summed over parties. They are grouped by kind and signs, so that every group
 // lies on one side in each currency and nothing is netted between parties.
 import { sql } from "kysely";
-import { balanceFieldsOf, sideOf } from "../../core/balances.js";
+import {
+    balanceFieldsOf,
+    SIGNS_OF_STATUS,
+    signsOf,
+    sideOf,
+} from "../../core/balances.js";
 import { abs, sum, toDecimal } from "../../core/money.js";
 import { searchWords } from "../../core/search.js";
 import { coverageOf } from "../companies/companies.js";
@@ -12,12 +17,7 @@ import {
     splitAmount,
     splitSum,
 } from "../database/sql.js";
-import {
-    RANK_OF,
-    SIGNS_OF_STATUS,
-    signsOf,
-    UNKNOWN_RANK,
-} from "./standings.js";
+import { RANK_OF, UNKNOWN_RANK } from "./standings.js";
 
 const FIELDS = Object.keys(RANK_OF);
 const SUMS = ["count", ...FIELDS.flatMap(it => [`${it}High`, `${it}Low`])];
