@@ -88,7 +88,7 @@ export default {
         open: "فتح الصفحة الرئيسية",
     },
     charts: {
-        title: "الرسوم البيانية",
+        title: "المخططات",
         perDay: "{{metric}} يوميًا، {{currency}}",
         perMonth: "{{metric}} شهريًا، {{currency}}",
         total: "{{metric}}، {{dates}}",
@@ -98,7 +98,7 @@ export default {
         partOfMonth: "{{dates}} (جزء من الشهر)",
         openDay: "عرض عمليات هذا اليوم",
         openMonth: "عرض عمليات هذا الشهر",
-        hint: "اسحب على الرسم لقراءة القيم.",
+        hint: "اسحب على المخطط لقراءة القيم.",
         dotted: "يشير الخط المنقّط إلى يوم أو شهر غير مكتمل.",
         empty: "لا بيانات لهذه الفترة",
         noGrowth: {

@@ -1,8 +1,10 @@
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useActiveCompany, useCompaniesQuery } from "../../Api/companies";
 import { hasStoreFigures, usePeriodSummaries } from "../../Api/summaries";
+import AttentionCard from "../../Components/AttentionCard";
+import BalancesCard from "../../Components/BalancesCard";
 import FreshnessNotice from "../../Components/FreshnessNotice";
 import QueryView from "../../Components/QueryView";
 import ScrollBody from "../../Components/ScrollBody";
@@ -74,6 +76,28 @@ const Figures = ({ company, choice, store, onStoreChange }) => {
     );
 };
 
+/** How things stand now, whatever the period and store. */
+const Standing = memo(() => (
+    <>
+        <AttentionCard />
+        <BalancesCard />
+    </>
+));
+
+const Breakdowns = memo(({ store, ...scope }) => (
+    <>
+        {hasStoreFigures(scope.company) ? <StoresCard {...scope} /> : null}
+        {RANKINGS.map(ranking => (
+            <RankingCard
+                key={ranking.name}
+                {...scope}
+                ranking={ranking}
+                store={store}
+            />
+        ))}
+    </>
+));
+
 const DashboardScreen = () => {
     const { t } = useTranslation();
     const refresh = useRefresh();
@@ -81,7 +105,9 @@ const DashboardScreen = () => {
     const choice = usePeriodChoice(company);
     const [storeId, setStoreId] = useState(null);
     const store = storeOf(company, storeId);
-    const scope = { company, period: choice.period };
+    // What lies below the fold is drawn after the tiles. Each card names its own dates.
+    const laterPeriod = useDeferredValue(choice.period, null);
+    const laterStore = useDeferredValue(store);
 
     return (
         <TabScreen title={t("tabs.dashboard")} onRefresh={refresh}>
@@ -97,18 +123,19 @@ const DashboardScreen = () => {
                 ) : (
                     <NoFigures company={company} />
                 )}
-                <Links {...scope} storeId={store?.id} />
-                {hasStoreFigures(company) ? <StoresCard {...scope} /> : null}
-                {company.hasOperations
-                    ? RANKINGS.map(ranking => (
-                          <RankingCard
-                              key={ranking.name}
-                              {...scope}
-                              ranking={ranking}
-                              store={store}
-                          />
-                      ))
-                    : null}
+                <Links
+                    company={company}
+                    period={choice.period}
+                    storeId={store?.id}
+                />
+                {laterPeriod && company.lastSyncAt ? <Standing /> : null}
+                {laterPeriod && company.hasOperations ? (
+                    <Breakdowns
+                        company={company}
+                        period={laterPeriod}
+                        store={laterStore}
+                    />
+                ) : null}
             </ScrollBody>
         </TabScreen>
     );
@@ -124,6 +151,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
+        alignContent: "center",
         justifyContent: "space-between",
         columnGap: space.sm,
     },

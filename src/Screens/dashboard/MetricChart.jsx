@@ -8,28 +8,37 @@ import Txt from "../../Components/Txt";
 import { useFormat } from "../../Components/useFormat";
 import { METRIC_LOOKS, useOpenOperations } from "./metrics";
 
-/** Adds to each day or month its `name`, and whether it is only a part of one. */
-const describeSteps = (reply, range, currency, { today, format, t }) =>
+/** Adds the days of each step that are `known`, and whether it `isPart` of a month or `isRunning`. */
+const stepsIn = (reply, range, currency, today) =>
     figuresByStep(reply, range, currency).map(step => {
-        const isDaily = range.by === "day";
-        const whole = (isDaily ? format.longDay : format.month)(step.date);
-        const { from, to } = coveredPart(step, reply) ?? step;
-        const isPart =
-            !isDaily && (from !== step.date || to !== endOfMonth(step.date));
-        const isRunning = to === today && from === step.date;
-        const isUnfinished = step.figures !== null && (isRunning || isPart);
-        const name = isRunning
-            ? t("dashboard.charts.unfinished", { date: whole })
-            : t("dashboard.charts.partOfMonth", {
-                  dates: format.range(from, to),
-              });
+        const known = coveredPart(step, reply) ?? step;
+        const hasStart = known.from === step.date;
+        const isWhole =
+            range.by === "day" ||
+            (hasStart && known.to === endOfMonth(step.date));
+        const hasData = step.figures !== null;
         return {
             ...step,
-            isUnfinished,
-            title: isUnfinished ? name : whole,
-            name: isDaily || isPart ? format.range(from, to) : whole,
+            known,
+            isPart: hasData && !isWhole,
+            isRunning: hasData && hasStart && known.to === today,
         };
     });
+
+const datesOf = ({ date, known, isPart }, by, format) =>
+    by === "day" || isPart
+        ? format.range(known.from, known.to)
+        : format.month(date);
+
+const titleOf = (step, by, format, t) => {
+    const date = (by === "day" ? format.longDay : format.month)(step.date);
+    if (step.isRunning) return t("dashboard.charts.unfinished", { date });
+    return step.isPart
+        ? t("dashboard.charts.partOfMonth", {
+              dates: datesOf(step, by, format),
+          })
+        : date;
+};
 
 const MetricChart = ({
     company,
@@ -47,13 +56,12 @@ const MetricChart = ({
     const name = t(`dashboard.metrics.${metric}`);
 
     const { steps, ...lines } = useMemo(() => {
-        const context = { today, format, t };
-        const now = describeSteps(reply, period, currency, context);
-        const before = describeSteps(
+        const now = stepsIn(reply, period, currency, today);
+        const before = stepsIn(
             replyBefore,
             rangeBefore(period),
             currency,
-            context,
+            today,
         );
         const valuesOf = list =>
             list.map(step => step.figures?.[metric] ?? null);
@@ -71,7 +79,7 @@ const MetricChart = ({
             values: valuesOf(before),
             tone: "grey",
             faint: true,
-            labelOf: index => before[index].name,
+            labelOf: index => datesOf(before[index], period.by, format),
         };
         return {
             steps: now,
@@ -80,7 +88,7 @@ const MetricChart = ({
                 ? [current, previous]
                 : [current],
             unfinished: now.flatMap((step, index) =>
-                step.isUnfinished ? [index] : [],
+                step.isRunning || step.isPart ? [index] : [],
             ),
         };
     }, [reply, replyBefore, period, metric, name, currency, today, format, t]);
@@ -108,7 +116,7 @@ const MetricChart = ({
                 )}
                 by={period.by}
                 currency={currency}
-                titleOf={index => steps[index].title}
+                titleOf={index => titleOf(steps[index], period.by, format, t)}
                 actionOf={company.hasOperations ? actionOf : undefined}
             />
             <Txt variant="caption" tone="muted" align="center">

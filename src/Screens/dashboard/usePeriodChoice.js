@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { dashboardPeriod } from "../../../core/periods";
 import { useLatestDay } from "../../Api/summaries";
 
@@ -11,8 +11,12 @@ export const usePeriodChoice = company => {
     const latestDay = useLatestDay(company);
     const [{ name, day }, choose] = useState({ name: "day", day: null });
     const shownDay = day === TODAY ? today : (day ?? latestDay);
+    const period = useMemo(
+        () => dashboardPeriod(name, shownDay, timeZone),
+        [name, shownDay, timeZone],
+    );
     return {
-        period: dashboardPeriod(name, shownDay, timeZone),
+        period,
         isOtherDay: shownDay !== today,
         choosePeriod: next => choose({ name: next, day: TODAY }),
         chooseDay: next =>
