@@ -47,7 +47,6 @@ export const addCompany = async (trx, options, now) => {
             syncKeyHash: hashSecret(syncKey),
             createdAt: toTimestamp(now),
             revision: 0,
-            removalRevision: 0,
             tradedCurrencies: "",
             hasOperations: 0,
         })

@@ -10,7 +10,6 @@ const FIELDS = [
     "isPremium",
     "lastSyncAt",
     "revision",
-    "removalRevision",
     "firstDay",
     "tradedCurrencies",
     "hasOperations",

@@ -54,27 +54,45 @@ export const insertRows = (trx, table, rows) =>
 
 /**
  * Inserts rows, or replaces those with the same key; no key may occur twice. The columns
- * in `add` are added to the stored ones instead.
+ * in `add` are added to the stored ones instead, and those in `append` are joined on.
  */
-export const upsertRows = (trx, table, key, rows, { add = [] } = {}) =>
-    insertAll(trx, table, rows, `upsert ${key} ${add}`, (insert, columns) => {
-        const assignments = eb =>
-            Object.fromEntries(
-                columns
-                    .filter(column => !key.includes(column))
-                    .map(column => {
-                        const sent = eb.ref(`excluded.${column}`);
-                        return add.includes(column)
-                            ? [column, eb(`${table}.${column}`, "+", sent)]
-                            : [column, sent];
-                    }),
+export const upsertRows = (
+    trx,
+    table,
+    key,
+    rows,
+    { add = [], append = [] } = {},
+) =>
+    insertAll(
+        trx,
+        table,
+        rows,
+        `upsert ${key} ${add} ${append}`,
+        (insert, columns) => {
+            const assignments = eb =>
+                Object.fromEntries(
+                    columns
+                        .filter(column => !key.includes(column))
+                        .map(column => {
+                            const sent = eb.ref(`excluded.${column}`);
+                            const joiner =
+                                (add.includes(column) && "+") ||
+                                (append.includes(column) && "||");
+                            return [
+                                column,
+                                joiner
+                                    ? eb(`${table}.${column}`, joiner, sent)
+                                    : sent,
+                            ];
+                        }),
+                );
+            return insert.onConflict(conflict =>
+                columns.length === key.length
+                    ? conflict.columns(key).doNothing()
+                    : conflict.columns(key).doUpdateSet(assignments),
             );
-        return insert.onConflict(conflict =>
-            columns.length === key.length
-                ? conflict.columns(key).doNothing()
-                : conflict.columns(key).doUpdateSet(assignments),
-        );
-    });
+        },
+    );
 
 /** Deletes a company's rows by the values of their `key` columns. */
 export const deleteRows = async (trx, table, companyId, key, rows) => {

@@ -14,18 +14,24 @@ import pLimit from "p-limit";
 
 const LOCK_WAIT = 60_000;
 const LOCK_POLL = 10;
+// A long log lets one checkpoint write a page that several syncs changed.
+const WAL_MB = 64;
+const PAGES_PER_MB = 256;
 const BEGIN_WRITE = CompiledQuery.raw("begin immediate");
 
 export const sqliteFile = dataDir => join(dataDir, "sales-portal.sqlite");
 
-const connect = (file, { timeout, cacheMb }) => {
+const connect = (file, { timeout, cacheMb, walMb = WAL_MB }) => {
     const connection = new Sqlite(file, { timeout: LOCK_WAIT });
     connection.defaultSafeIntegers(true);
     connection.pragma("journal_mode = WAL");
     // A reopened WAL database falls back to NORMAL, which can lose the last commits.
     connection.pragma("synchronous = FULL");
     connection.pragma("foreign_keys = ON");
-    connection.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+    // An insert of many rows copies each page that it touches, by default to a file.
+    connection.pragma("temp_store = MEMORY");
+    connection.pragma(`wal_autocheckpoint = ${walMb * PAGES_PER_MB}`);
+    connection.pragma(`journal_size_limit = ${2 * WAL_MB * 2 ** 20}`);
     connection.pragma(`cache_size = -${cacheMb * 1024}`);
     connection.pragma(`busy_timeout = ${timeout}`);
     const statements = new LRUCache({
@@ -88,7 +94,8 @@ export const openSqlite = (dataDir, { mayBlock }) => {
     });
     const writing = mayBlock
         ? { timeout: LOCK_WAIT, cacheMb: 48 }
-        : { timeout: 0, cacheMb: 4 };
+        : // Checkpoints are left to the writing thread, unless no sync comes to make one.
+          { timeout: 0, cacheMb: 4, walMb: 2 * WAL_MB };
     const writer = new Kysely({
         dialect: new WritingDialect({ database: () => connect(file, writing) }),
     });

@@ -239,4 +239,23 @@ onEachEngine("operations", server => {
             ],
         );
     });
+
+    it("takes a return off the best sellers however its signs are written", async () => {
+        const sale = (id, total, qty, price) =>
+            operation(id, { total, lines: [{ materialId: "m1", qty, price }] });
+        const operations = Array.from({ length: 4000 }, (_, id) =>
+            sale(id, 5, 1, 5),
+        );
+        const { company, owner, path } = await server.trading({ operations });
+        await server.sync(company, {
+            operations: [
+                sale("a", -5, -1, 5),
+                sale("b", -5, 1, -5),
+                sale("c", -5, 1, 5),
+            ],
+        });
+        const range = { from: "2026-03-10", to: "2026-03-10" };
+        const [best] = (await owner.read(`${path}/best-sellers`, range)).items;
+        assert.deepEqual([best.qty, best.amount], ["3997", "19985"]);
+    });
 });

@@ -4,7 +4,7 @@ import { toDecimal } from "../../core/money.js";
 import { WHOLE_COMPANY } from "../summaries/dailyTotals.js";
 import { readMaterialNames } from "./materialNames.js";
 import { monthOf, NAMED_LINE } from "./salesTallies.js";
-import { addPacked, leaders } from "./tally.js";
+import { leaders, tallyOf } from "./tally.js";
 
 const PLACES = 5;
 
@@ -37,18 +37,16 @@ const readLeaders = async (trx, subject, { companyId, from, to, storeId }) => {
             .where("storeId", "=", storeId ?? WHOLE_COMPANY)
             .execute();
         for (const { currency, entries } of rows) {
-            if (!byCurrency.has(currency)) byCurrency.set(currency, new Map());
-            addPacked(byCurrency.get(currency), entries);
+            if (!byCurrency.has(currency)) byCurrency.set(currency, []);
+            byCurrency.get(currency).push(entries);
         }
     }
-    return [...byCurrency.keys()]
-        .sort()
-        .flatMap(currency =>
-            leaders(byCurrency.get(currency), PLACES).map(it => ({
-                ...it,
-                currency,
-            })),
-        );
+    return [...byCurrency.keys()].sort().flatMap(currency =>
+        leaders(tallyOf(byCurrency.get(currency)), PLACES).map(it => ({
+            ...it,
+            currency,
+        })),
+    );
 };
 
 const lookUp = async (trx, table, column, companyId, ids) => {

@@ -1,104 +1,118 @@
 // Keeps sales tallied by material and by client, per day. A month that has ended and is no
 // longer being changed is also tallied whole, so that a year costs twelve reads.
+import { sql } from "kysely";
 import { dayOf } from "../../core/days.js";
-import { multiply } from "../../core/money.js";
+import { abs, multiply } from "../../core/money.js";
+import { movedQuantities } from "../../core/salesRate.js";
 import { todayOf } from "../companies/companies.js";
-import { chunks, upsertRows } from "../database/bulk.js";
+import { upsertRows } from "../database/bulk.js";
 import { WHOLE_COMPANY } from "../summaries/dailyTotals.js";
 import { unpackLines } from "../sync/packing.js";
-import { addPacked, addTo, pack } from "./tally.js";
+import { entryOf, merge } from "./tally.js";
 
 const KEY = ["companyId", "period", "subject", "storeId", "currency"];
+// A day's entries are merged once they have doubled, unless they are as short as this.
+const SHORT_ENTRIES = 32_000;
 
 /** A line with no material is tallied by its name. No id can start with NUL. */
 export const NAMED_LINE = "\0";
 
 export const monthOf = day => day.slice(0, 7);
 
-const createTallies = companyId => {
-    const rows = new Map();
-    const keyOf = (subject, storeId, period, currency) =>
-        `${subject} ${period} ${currency} ${storeId}`;
+/** Collects texts of entries by the row that they belong to. */
+const createRows = companyId => {
+    const groups = new Map();
     return {
-        rows,
-        find: ({ subject, storeId, period, currency }) =>
-            rows.get(keyOf(subject, storeId, period, currency))?.tally,
-        open(subject, storeId, period, currency) {
-            const key = keyOf(subject, storeId, period, currency);
-            if (!rows.has(key)) {
-                const row = { companyId, subject, storeId, period, currency };
-                rows.set(key, { row, tally: new Map() });
+        add(period, subject, storeId, currency, entries) {
+            const key = period + subject + currency + storeId;
+            if (!groups.has(key)) {
+                const row = { companyId, period, subject, storeId, currency };
+                groups.set(key, { row, texts: [] });
             }
-            return rows.get(key).tally;
+            groups.get(key).texts.push(entries);
         },
-        save: trx =>
-            upsertRows(
-                trx,
-                "salesTallies",
-                KEY,
-                [...rows.values()].map(({ row, tally }) => ({
-                    ...row,
-                    entries: pack(tally),
-                })),
-            ),
+        map: convert => [...groups.values()].map(convert),
     };
 };
 
-const countSale = (tallies, sale, sign, names) => {
-    const stores = [WHOLE_COMPANY, ...(sale.storeId ? [sale.storeId] : [])];
-    const open = subject =>
-        stores.map(storeId =>
-            tallies.open(subject, storeId, dayOf(sale.date), sale.currency),
-        );
-    if (sale.partyId) {
-        for (const tally of open("client")) {
-            addTo(tally, sale.partyId, sign * sale.total, 0n);
-        }
-    }
-    const materialTallies = open("material");
-    for (const { materialId, name, qty, price } of unpackLines(sale.lines)) {
-        const id = materialId ?? NAMED_LINE + name;
-        const amount = sign * multiply(qty, price);
-        for (const tally of materialTallies)
-            addTo(tally, id, amount, sign * qty);
-        if (materialId && name) names?.set(materialId, name);
-    }
+const mergedRow = ({ row, texts }) => {
+    const entries = merge(texts);
+    return { ...row, mergedLength: Buffer.byteLength(entries), entries };
 };
 
-const storedTallies = (trx, companyId) =>
+const lineEntries = (sale, sign, names) => {
+    const lines = unpackLines(sale.lines);
+    const quantities = movedQuantities(lines, sale.total);
+    let entries = "";
+    lines.forEach(({ materialId, name, qty, price }, index) => {
+        const moved = quantities[index];
+        // A return that is written without negative quantities still takes its amount off.
+        const amount = multiply(moved, moved === qty ? price : abs(price));
+        entries += entryOf(
+            materialId ?? NAMED_LINE + name,
+            sign * amount,
+            sign * moved,
+        );
+        if (materialId && name) names?.set(materialId, name);
+    });
+    return entries;
+};
+
+const countSale = (rows, sale, sign, names) => {
+    const { date, storeId, currency, partyId, total } = sale;
+    const add = (subject, entries) => {
+        rows.add(dayOf(date), subject, WHOLE_COMPANY, currency, entries);
+        if (storeId) rows.add(dayOf(date), subject, storeId, currency, entries);
+    };
+    add("material", lineEntries(sale, sign, names));
+    if (partyId) add("client", entryOf(partyId, sign * total, 0n));
+};
+
+const storedRows = (trx, companyId) =>
     trx
         .selectFrom("salesTallies")
         .selectAll()
         .where("companyId", "=", companyId);
 
+const mergeLongDays = async (trx, companyId, days) => {
+    const long = await storedRows(trx, companyId)
+        .where("period", "in", days)
+        .where(
+            sql`octet_length(entries)`,
+            ">",
+            sql`2 * "mergedLength" + ${sql.lit(SHORT_ENTRIES)}`,
+        )
+        .execute();
+    const rows = long.map(row => mergedRow({ row, texts: [row.entries] }));
+    await upsertRows(trx, "salesTallies", KEY, rows);
+};
+
 export const tallySales = async (trx, { company, changes, revision }) => {
     const companyId = company.id;
-    const tallies = createTallies(companyId);
+    const rows = createRows(companyId);
     const names = new Map();
     for (const { before, after } of changes) {
-        if (before?.type === "sale") countSale(tallies, before, -1n);
-        if (after?.type === "sale") countSale(tallies, after, 1n, names);
+        if (before?.type === "sale") countSale(rows, before, -1n);
+        if (after?.type === "sale") countSale(rows, after, 1n, names);
     }
-    const touched = [...tallies.rows.values()].map(({ row }) => row);
-    const distinct = pick => [...new Set(touched.map(pick))];
-    for (const days of chunks(
-        distinct(row => row.period),
-        100,
-    )) {
-        const stored = await storedTallies(trx, companyId)
-            .where("period", "in", days)
-            .execute();
-        for (const row of stored) {
-            const tally = tallies.find(row);
-            if (tally) addPacked(tally, row.entries);
-        }
-    }
-    await tallies.save(trx);
+    const additions = rows.map(({ row, texts }) => ({
+        ...row,
+        mergedLength: 0,
+        entries: texts.join(""),
+    }));
+    if (additions.length === 0) return;
+    await upsertRows(trx, "salesTallies", KEY, additions, {
+        add: ["mergedLength"],
+        append: ["entries"],
+    });
+
+    const days = [...new Set(additions.map(row => row.period))];
+    await mergeLongDays(trx, companyId, days);
     await upsertRows(
         trx,
         "openMonths",
         ["companyId", "month"],
-        distinct(row => monthOf(row.period)).map(month => ({
+        [...new Set(days.map(monthOf))].map(month => ({
             companyId,
             month,
             revision,
@@ -125,14 +139,14 @@ export const closeMonths = async (trx, { company, revision, now }) => {
         .returning("month")
         .execute();
     for (const { month } of closed) {
-        const tallies = createTallies(company.id);
-        const days = await storedTallies(trx, company.id)
+        const rows = createRows(company.id);
+        const days = await storedRows(trx, company.id)
             .where("period", ">=", `${month}-01`)
             .where("period", "<=", `${month}-31`)
             .execute();
         for (const { subject, storeId, currency, entries } of days) {
-            addPacked(tallies.open(subject, storeId, month, currency), entries);
+            rows.add(month, subject, storeId, currency, entries);
         }
-        await tallies.save(trx);
+        await upsertRows(trx, "salesTallies", KEY, rows.map(mergedRow));
     }
 };

@@ -57,9 +57,6 @@ const commitSnapshot = async (trx, companyId, snapshot, now) => {
 
     const update = { lastSyncAt: sync.takenAt };
     if (Object.keys(counts).some(touched)) update.revision = sync.revision;
-    if (counts.parties.removed + counts.materials.removed > 0) {
-        update.removalRevision = sync.revision;
-    }
     if (touched("operations") || touched("summaries")) {
         Object.assign(update, await describeHistory(trx, companyId));
     }

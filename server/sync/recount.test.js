@@ -4,7 +4,7 @@ import assert from "node:assert/strict";
 import { it } from "node:test";
 import fc from "fast-check";
 import { OPERATION_TYPES } from "../../core/records.js";
-import { compare, sum, toDecimal, toUnits } from "../../core/money.js";
+import { abs, compare, sum, toDecimal, toUnits } from "../../core/money.js";
 import { onEachEngine } from "../testing/engines.js";
 
 const DAYS = [
@@ -125,12 +125,17 @@ const recount = (stored, query) => {
     const sent = stored.summaries
         .filter(isShown)
         .map(it => [dayKey(it), it.sales]);
-    const lineAmounts = sales.flatMap(sale =>
-        sale.lines.map(it => [
-            sale.currency + it.materialId,
-            toUnits(it.price) * BigInt(it.qty),
-        ]),
-    );
+    const lineAmounts = sales.flatMap(({ currency, total, lines }) => {
+        const isUnsignedReturn =
+            total.startsWith("-") && lines.every(it => it.qty >= 0);
+        return lines.map(({ materialId, qty, price }) => {
+            const value = toUnits(price) * BigInt(qty);
+            return [
+                currency + materialId,
+                isUnsignedReturn ? -abs(value) : value,
+            ];
+        });
+    });
     const clientAmounts = sales
         .filter(it => it.partyId)
         .map(it => [it.currency + it.partyId, toUnits(it.total)]);

@@ -15,8 +15,6 @@ export const up = async ({ createTable, createIndex }) => {
             lastSyncErrorAt: "text?",
             // Rises with each sync that changes a row.
             revision: "int",
-            // The last revision that removed a party or a material.
-            removalRevision: "int",
             firstDay: "text?",
             tradedCurrencies: "text",
             hasOperations: "int",

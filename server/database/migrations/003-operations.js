@@ -24,6 +24,8 @@ export const up = async ({ createTable, createIndex }) => {
             // A day, or a month as YYYY-MM.
             period: "text",
             currency: "text",
+            // The length of the entries when each id last occurred in them only once.
+            mergedLength: "int",
             entries: "text",
         },
         key: ["companyId", "period", "subject", "storeId", "currency"],
