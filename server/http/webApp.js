@@ -36,6 +36,7 @@ export const webApp = async (app, { webDir }) => {
     await app.register(helmet, { contentSecurityPolicy: POLICY });
     await app.register(serveStatic, {
         root: webDir,
+        preCompressed: true,
         cacheControl: false,
         suppressWarning: true,
         setHeaders: (reply, path) =>

@@ -31,7 +31,10 @@ export const useStoredSearch = (list, path, { q, ...params }, textOf) => {
         );
         if (updatedAt === null) return null;
         const words = searchWords(q);
-        const rows = [...new Map(items.map(row => [row.id, row])).values()];
+        const seen = new Set();
+        const rows = items.filter(
+            ({ id: key }) => !seen.has(key) && seen.add(key),
+        );
         return {
             data: rows,
             items: rows.filter(row => hasEveryWord(fold(textOf(row)), words)),
