@@ -34,21 +34,25 @@ export const useTicket = (id, isShown) =>
 
 export const fetchTicketsAhead = () => prefetch(apiListQuery(TICKETS));
 
-/** Puts the server's answer to a change on screen, without waiting for the next poll. */
-export const showTicket = thread => {
-    const { messages, ...ticket } = thread;
-    const { queryKey } = apiQuery(ticketPath(ticket.id));
+const showThread = thread => {
+    const query = apiQuery(ticketPath(thread.id));
     // A poll that set out before the change would bring the old thread back.
-    queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, thread);
+    queryClient.cancelQueries({ queryKey: query.queryKey });
+    queryClient.setQueryData(query.queryKey, thread);
+    // Only a query that has been asked for is stored for offline use.
+    if (!queryClient.getQueryCache().find(query).meta)
+        prefetch({ ...query, staleTime: 0 });
+};
 
+/** Moves a ticket to the top of the lists that it belongs in, and out of the others. */
+const showInLists = ticket => {
     const lists = { queryKey: ["api", TICKETS] };
     queryClient.cancelQueries(lists);
-    for (const { queryKey: key, state } of queryClient
+    for (const { queryKey, state } of queryClient
         .getQueryCache()
         .findAll(lists)) {
         if (!state.data) continue;
-        const { status = ticket.status } = key[2];
+        const [, , { status = ticket.status }] = queryKey;
         const pages = state.data.pages.map((page, index) => ({
             ...page,
             items: [
@@ -57,12 +61,18 @@ export const showTicket = thread => {
             ],
         }));
         queryClient.setQueryData(
-            key,
+            queryKey,
             { ...state.data, pages },
             { updatedAt: state.dataUpdatedAt },
         );
     }
     queryClient.invalidateQueries(lists);
+};
+
+/** Puts the server's answer to a change on screen, without waiting for the next poll. */
+export const showTicket = ({ messages, ...ticket }) => {
+    showThread({ ...ticket, messages });
+    showInLists(ticket);
 };
 
 export const useSetStatus = id =>

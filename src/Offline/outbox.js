@@ -60,14 +60,18 @@ export const loadOutbox = userId => change(userId, () => {});
 
 /**
  * Saves a message and its attachments, and gives the entry. A message without a `ticketId`
- * opens a ticket; one with an `id` replaces that entry. If it throws, nothing has changed.
+ * opens a ticket; one with an `id` replaces that refused entry. If it throws, nothing has
+ * changed.
  */
-export const queueMessage = ({ attachments, id = uuid(), ...message }) => {
+export const queueMessage = ({ attachments, ...message }) => {
     const userId = currentUser().id;
     return change(userId, async storage => {
         const entries = await readEntries(storage);
-        const before = entries.find(entry => entry.id === id);
-        const oldFiles = before?.files ?? [];
+        const before = entries.find(
+            ({ id, refusal }) => refusal && id === message.id,
+        );
+        // If the entry went while it was edited, the server would ignore its id.
+        const id = before?.id ?? uuid();
         const entry = {
             ticketId: id,
             ...message,
@@ -85,10 +89,10 @@ export const queueMessage = ({ attachments, id = uuid(), ...message }) => {
             }
             await storage.set(PREFIX + id, entry);
         } catch (error) {
-            await removeFiles(userId, without(entry.files, oldFiles));
+            await removeFiles(userId, without(entry.files, attachments));
             throw error;
         }
-        await removeFiles(userId, without(oldFiles, entry.files));
+        await removeFiles(userId, without(before?.files ?? [], entry.files));
         return entry;
     });
 };

@@ -111,7 +111,7 @@ const Clip = ({ file, number, onRemove }) => {
 export default Clip;
 
 const styles = StyleSheet.create({
-    clip: { width: 320, maxWidth: "100%", gap: space.xs },
+    clip: { width: 320, flexShrink: 1, maxWidth: "100%", gap: space.xs },
     player: {
         flexDirection: "row",
         alignItems: "center",

@@ -1,21 +1,22 @@
 import { useEffect } from "react";
-import { useCompanies } from "../../Api/companies";
-import { useOutbox } from "../../Offline/outbox";
+import { useCompaniesQuery } from "../../Api/companies";
 import { resumeCompanies, startSending } from "../../Offline/outboxSender";
 import { useUser } from "../../stores/session";
 
 const OutboxWorker = () => {
     const userId = useUser()?.id;
-    const isLoaded = useOutbox(state => state.isLoaded);
-    const companyIds = useCompanies()
-        .map(({ id }) => id)
-        .join();
+    const { data: companies, dataUpdatedAt } = useCompaniesQuery();
 
     useEffect(() => (userId ? startSending(userId) : undefined), [userId]);
 
+    // After every answer, since a company can go and return between two that look the same.
     useEffect(() => {
-        if (userId && isLoaded) resumeCompanies(userId, companyIds.split(","));
-    }, [userId, isLoaded, companyIds]);
+        if (userId && companies)
+            resumeCompanies(
+                userId,
+                companies.items.map(({ id }) => id),
+            );
+    }, [userId, companies, dataUpdatedAt]);
 
     return null;
 };
