@@ -25,14 +25,13 @@ const exportRow = (row, listedRows, view) => {
 };
 
 /** With a status, only the stores in that state have a row. */
-export async function* writeExport(places, filter, view) {
+export async function* writeExport(places, status, view) {
+    const isListed = view.tests[status] ?? (() => true);
     yield `{"today":"${view.window.today}","nextCursor":null,"items":[`;
     let separator = "";
     for (const batch of chunks(places, WRITTEN_AT_ONCE)) {
         const items = batch.flatMap(({ rows }) =>
-            rows
-                .filter(row => filter.hasStatus([row]))
-                .map(row => exportRow(row, rows, view)),
+            rows.filter(isListed).map(row => exportRow(row, rows, view)),
         );
         yield separator + JSON.stringify(items).slice(1, -1);
         separator = ",";

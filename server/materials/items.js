@@ -9,6 +9,7 @@ import {
     priceRangesOf,
     quantitiesOf,
     soleOf,
+    valueOf,
 } from "../../core/materials.js";
 import { toDecimal } from "../../core/money.js";
 import { statesOf, thresholdOf } from "../../core/stock.js";
@@ -125,10 +126,10 @@ export const describeRow = (row, { rules, tests }) => {
         states: statesOf([row], tests),
         purchasePrice: toDecimal(row.purchasePrice),
         purchaseCurrency: row.purchaseCurrency,
-        purchaseValue: toDecimal(row.purchaseValue),
+        purchaseValue: toDecimal(valueOf(row, "purchase")),
         salePrice: toDecimal(row.salePrice),
         currency: row.currency,
-        saleValue: toDecimal(row.saleValue),
+        saleValue: toDecimal(valueOf(row, "sale")),
         margin: toDecimal(margin?.amount),
         marginPercent: toDecimal(margin?.percent),
         lotTotal: toDecimal(lotTotalOf(row)),

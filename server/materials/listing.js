@@ -1,78 +1,103 @@
-// Finds a page of the list, or all of it, in a catalogue.
+// Finds a page of the list, or all of it. Each material comes as its listed `rows`.
 import { setImmediate as breathe } from "node:timers/promises";
 import { chunks } from "../database/bulk.js";
 import { pageOf } from "../http/paging.js";
-import {
-    TIERS,
-    byPlace,
-    createPlacing,
-    cursorKeyOf,
-    readPlace,
-} from "./order.js";
+import { RANKINGS, TIERS, byPlace, cursorKeyOf, readPlace } from "./order.js";
+import { currencyNumber } from "./rowTable.js";
+import { leadOf } from "./selection.js";
 
 const SORTED_AT_ONCE = 5000;
 
-/** The index is in this order already, so the walk stops once the page is full. */
-const firstByName = ({ index }, { search }, placeOf, after, count) => {
-    const found = [];
-    const take = tier => entry => {
-        const place = placeOf(entry);
-        // A material with several names is listed under one of them.
-        if (place?.tier !== tier || place.lead.text !== entry.text)
-            return false;
-        if (after === null || byPlace(place, after) > 0) found.push(place);
-        return found.length >= count;
+/**
+ * Visits the place of each listed material: exact barcodes, then the rest by name from
+ * `start`, until `visit` gives true. The place is reused, so `visit` copies what it keeps.
+ */
+const eachPlace = (selection, { sort, currency }, start, visit) => {
+    const [rank, wanted] = [RANKINGS[sort], currencyNumber(currency)];
+    const place = {
+        tier: TIERS.exactBarcode,
+        group: 0,
+        amount: 0n,
+        position: 0,
     };
-    if (search.barcodeLine !== null) {
-        const isFull = index
-            .nearBarcode(search.barcodeLine)
-            .some(take(TIERS.exactBarcode));
-        if (isFull) return found;
-    }
-    const start = after?.tier === TIERS.other ? index.placeAfter(after) : 0;
-    index.scan(search.words, start, take(TIERS.other));
-    return found;
+    const offer = position => {
+        if (!selection.hasStatus()) return false;
+        place.position = position;
+        rank(place, selection, wanted);
+        return visit(place);
+    };
+    const exact = selection.exactPositions();
+    if (exact.some(position => selection.moveTo(position) && offer(position)))
+        return;
+    const offered = new Set(exact);
+    place.tier = TIERS.other;
+    selection.walk(
+        start,
+        exact.length === 0
+            ? offer
+            : position => !offered.has(position) && offer(position),
+    );
 };
 
-/** Looks at every material, but sorts only those that beat the best page so far. */
-const firstByRank = ({ byId }, filter, placeOf, after, count) => {
+const copyOf = ({ tier, group, amount, position }, { rows }) => ({
+    tier,
+    group,
+    amount,
+    position,
+    rows,
+});
+
+/** Sorts only what beats the best page so far. By name, it stops once the page is full. */
+const firstPlaces = (selection, query, after, count) => {
+    const isByName = query.sort === "name";
+    const start =
+        isByName && after?.tier === TIERS.other ? after.position + 1 : 0;
     let best = [];
     let worst = null;
-    for (const entry of byId.values()) {
-        const place = placeOf(entry);
-        if (place === null) continue;
-        if (worst !== null && byPlace(place, worst) > 0) continue;
-        if (after !== null && byPlace(place, after) <= 0) continue;
-        if (best.push(place) === count * 4) {
+    eachPlace(selection, query, start, place => {
+        if (worst !== null && byPlace(place, worst) > 0) return false;
+        if (after !== null && byPlace(place, after) <= 0) return false;
+        if (best.push(copyOf(place, selection)) === count * 4) {
             best = best.sort(byPlace).slice(0, count);
             worst = best.at(-1);
         }
-    }
+        return isByName && best.length === count;
+    });
     return best.sort(byPlace).slice(0, count);
 };
 
-export const findPage = (catalogue, filter, query) => {
-    const find = query.sort === "name" ? firstByName : firstByRank;
-    const places = find(
-        catalogue,
-        filter,
-        createPlacing(filter, query),
-        readPlace(query.cursor),
+/** Its items are `{ rows, lead }`. */
+export const findPage = (selection, query) => {
+    const { index, search } = selection;
+    const places = firstPlaces(
+        selection,
+        query,
+        readPlace(index, query.cursor),
         query.limit + 1,
     );
-    return pageOf(places, query.limit, cursorKeyOf);
+    const page = pageOf(places, query.limit, place =>
+        cursorKeyOf(index, place),
+    );
+    const leadAmong = rows =>
+        rows.length === 1 || search.words.length === 0
+            ? rows[0]
+            : leadOf(rows, search);
+    return {
+        ...page,
+        items: page.items.map(({ rows }) => ({ rows, lead: leadAmong(rows) })),
+    };
 };
 
 /** The whole list as it stands at the call, whatever is synced while it is sorted. */
-export const findAll = async (catalogue, filter, query) => {
-    const placeOf = createPlacing(filter, query);
-    const materials = Array.from(catalogue.byId.values(), entry => ({
-        ...entry,
-    }));
+export const findAll = async (selection, query) => {
+    const places = [];
+    eachPlace(selection, query, 0, place => {
+        places.push(copyOf(place, selection));
+    });
     const runs = [];
-    for (const batch of chunks(materials, SORTED_AT_ONCE)) {
-        runs.push(batch.map(placeOf).filter(Boolean).sort(byPlace));
+    for (const batch of chunks(places, SORTED_AT_ONCE)) {
         await breathe();
+        runs.push(batch.sort(byPlace));
     }
     // Sorting runs that are already in order only merges them.
     return runs.flat().sort(byPlace);

@@ -1,18 +1,30 @@
-// A company's search texts in order, with a few bits each that rule out most of them for
-// a search without reading them: one of 128 for each pair of neighbouring characters.
+// A company's search texts in order, with some bits each that settle most searches without
+// reading them: one for each common letter, and one of 128 for each pair of characters.
 import { barcodeLineOf } from "../../core/materialSearch.js";
 import { compare } from "../../core/money.js";
+import { hasEveryWord } from "../../core/search.js";
 
-const LANES = 4;
+const LETTERS =
+    "0123456789abcdefghijklmnopqrstuvwxyzءابتثجحخدذرزسشصضطظعغفقكلمنهوي.,-+/%()'";
+const LETTER_BITS = new Map(
+    [...LETTERS].map((letter, place) => [letter.charCodeAt(0), 128 + place]),
+);
+const LANES = 7;
 
-export const byName = (a, b) =>
-    compare(a.sortText, b.sortText) || compare(a.id, b.id);
+const byName = (a, b) => compare(a.sortText, b.sortText) || compare(a.id, b.id);
 
-const markPairs = (text, marks, offset) => {
-    for (let at = 1; at < text.length; at += 1) {
-        const pair = (text.charCodeAt(at - 1) << 16) | text.charCodeAt(at);
-        const bit = Math.imul(pair, 0x9e3779b1) >>> 25;
-        marks[offset + (bit >>> 5)] |= 1 << (bit & 31);
+const mark = (text, marks, offset) => {
+    const set = bit => (marks[offset + (bit >>> 5)] |= 1 << (bit & 31));
+    for (let at = 0; at < text.length; at += 1) {
+        const code = text.charCodeAt(at);
+        if (LETTER_BITS.has(code)) set(LETTER_BITS.get(code));
+        if (at > 0)
+            set(
+                Math.imul(
+                    (text.charCodeAt(at - 1) << 16) | code,
+                    0x9e3779b1,
+                ) >>> 25,
+            );
     }
 };
 
@@ -25,13 +37,17 @@ const hashOf = text => {
 };
 
 export class NameIndex {
-    /** Each is `{ id, text, sortText }`, and whatever else its owner needs. */
+    /** Each is `{ id, text, sortText, slot }`: one of a material's names, and its first row. */
     entries = [];
+    slots = new Int32Array();
     #marks = new Int32Array();
     #barcodes = new Int32Array();
+    // The texts again, end to end, so that a search reads memory in order.
+    #texts = "";
+    #starts = new Int32Array(1);
 
-    /** The place of the first entry that sorts after `key`. */
-    placeAfter(key) {
+    /** The position of the first entry that sorts after `key`. */
+    positionAfter(key) {
         let [low, high] = [0, this.entries.length];
         while (low < high) {
             const middle = (low + high) >>> 1;
@@ -41,65 +57,99 @@ export class NameIndex {
         return low;
     }
 
-    /** Merges in new entries, and drops the removed ones. */
-    update(added, removed) {
-        const size = this.entries.length + added.length - removed.length;
-        const entries = new Array(size);
-        const marks = new Int32Array(size * LANES);
-        const barcodes = new Int32Array(size);
-        const dropped = new Set(removed);
+    /** Merges in new entries, and drops the old ones of a set of slots. */
+    update(added, droppedSlots) {
+        const room = this.entries.length + added.length;
+        const entries = new Array(room);
+        const [slots, barcodes] = [new Int32Array(room), new Int32Array(room)];
+        const starts = new Int32Array(room + 1);
+        const marks = new Int32Array(room * LANES);
+        const pieces = [];
         let [from, to] = [0, 0];
-        const keepUntil = end => {
-            for (; from < end; from += 1) {
-                if (dropped.size > 0 && dropped.has(this.entries[from]))
-                    continue;
-                entries[to] = this.entries[from];
-                barcodes[to] = this.#barcodes[from];
-                for (let lane = 0; lane < LANES; lane += 1) {
-                    marks[to * LANES + lane] = this.#marks[from * LANES + lane];
-                }
-                to += 1;
+
+        const copyUntil = end => {
+            slots.set(this.slots.subarray(from, end), to);
+            barcodes.set(this.#barcodes.subarray(from, end), to);
+            marks.set(
+                this.#marks.subarray(from * LANES, end * LANES),
+                to * LANES,
+            );
+            pieces.push(
+                this.#texts.slice(this.#starts[from], this.#starts[end]),
+            );
+            const shift = starts[to] - this.#starts[from];
+            while (from < end) {
+                entries[to++] = this.entries[from++];
+                starts[to] = this.#starts[from] + shift;
             }
         };
+        const keepUntil = end => {
+            for (let at = from; droppedSlots.size > 0 && at < end; at += 1) {
+                if (!droppedSlots.has(this.slots[at])) continue;
+                copyUntil(at);
+                from += 1;
+            }
+            copyUntil(end);
+        };
+
         for (const entry of added.sort(byName)) {
-            keepUntil(this.placeAfter(entry));
+            keepUntil(this.positionAfter(entry));
             entries[to] = entry;
+            slots[to] = entry.slot;
             barcodes[to] = hashOf(barcodeLineOf(entry.text));
-            markPairs(entry.text, marks, to * LANES);
+            mark(entry.text, marks, to * LANES);
+            pieces.push(entry.text);
+            starts[to + 1] = starts[to] + entry.text.length;
             to += 1;
         }
         keepUntil(this.entries.length);
+        entries.length = to;
         this.entries = entries;
+        this.slots = slots;
         this.#marks = marks;
-        this.#barcodes = barcodes;
+        this.#barcodes = barcodes.subarray(0, to);
+        this.#starts = starts;
+        this.#texts = pieces.join("");
     }
 
-    /** Every entry with this barcode, and perhaps a few more. */
+    /** The positions of every entry with this barcode, and perhaps a few more. */
     nearBarcode(barcodeLine) {
         const hash = hashOf(barcodeLine);
         const found = [];
-        let place = -1;
-        while ((place = this.#barcodes.indexOf(hash, place + 1)) >= 0) {
-            found.push(this.entries[place]);
-        }
+        let position = -1;
+        while ((position = this.#barcodes.indexOf(hash, position + 1)) >= 0)
+            found.push(position);
         return found;
     }
 
-    /** Visits, in order, the entries that may hold the words, until `visit` gives true. */
+    /** Visits the positions of the entries that hold every word, until `visit` gives true. */
     scan(words, start, visit) {
         const wanted = new Int32Array(LANES);
-        for (const word of words) markPairs(word, wanted, 0);
-        const [a, b, c, d] = wanted;
+        for (const word of words) mark(word, wanted, 0);
+        const lanes = [...wanted.keys()].filter(lane => wanted[lane] !== 0);
+        const unsettled = words.filter(
+            word => word.length > 1 || !LETTERS.includes(word),
+        );
         const { entries } = this;
-        const marks = this.#marks;
-        for (let place = start; place < entries.length; place += 1) {
-            const at = place * LANES;
-            const lacking =
-                (a & ~marks[at]) |
-                (b & ~marks[at + 1]) |
-                (c & ~marks[at + 2]) |
-                (d & ~marks[at + 3]);
-            if (lacking === 0 && visit(entries[place])) return;
+        const [marks, texts, starts] = [this.#marks, this.#texts, this.#starts];
+        next: for (
+            let position = start;
+            position < entries.length;
+            position += 1
+        ) {
+            for (let at = 0; at < lanes.length; at += 1) {
+                if (wanted[lanes[at]] & ~marks[position * LANES + lanes[at]])
+                    continue next;
+            }
+            if (
+                unsettled.length > 0 &&
+                !hasEveryWord(
+                    texts.slice(starts[position], starts[position + 1]),
+                    unsettled,
+                )
+            )
+                continue;
+            if (visit(position)) return;
         }
     }
 }

@@ -1,56 +1,57 @@
-// The orders of the list. A listed material's place is `{ tier, group, amount, sortText, id }`,
-// compared in that order, and a cursor is the place of a page's last material.
-import { NEVER, PRICES, nextExpiryOf } from "../../core/materials.js";
+// The orders of the list. A listed material's place is `{ tier, group, amount, position }`,
+// compared in that order, where `position` is its place among the names.
 import { compare } from "../../core/money.js";
 import { readCursor } from "../http/paging.js";
-import { sortTextOf } from "./catalogue.js";
-import { byName } from "./nameIndex.js";
+import { FLAGS, NO_EXPIRY, NO_VALUE } from "./rowTable.js";
 
 export const TIERS = { exactBarcode: 0, other: 1 };
-const FIRST = "";
-const LAST = "~";
+const FIRST = 0;
+const LAST = NO_EXPIRY;
 
 /** With several units, the first store's counts. What is not tracked comes last. */
-const byQuantity = isDescending => (place, rows) => {
-    const { unit } = rows[0];
-    place.group = LAST;
-    for (const row of rows) {
-        if (row.tracksStock) place.group = FIRST;
-        if (row.unit !== unit) continue;
-        place.amount = isDescending
-            ? place.amount - row.qty
-            : place.amount + row.qty;
+const byQuantity = (place, { table: { flags, quantities }, from, to }) => {
+    let amount = quantities[from];
+    let held = flags[from];
+    for (let slot = from + 1; slot < to; slot += 1) {
+        held |= flags[slot];
+        if (flags[slot] & FLAGS.hasFirstUnit) amount += quantities[slot];
     }
+    place.group = held & FLAGS.isTracked ? FIRST : LAST;
+    place.amount = amount;
 };
 
 /** Highest first within a currency. The wanted currency leads, and no value comes last. */
-const byValue = kind => {
-    const field = `${kind}Value`;
-    const currencyField = PRICES[kind].currency;
-    return (place, rows, wanted) => {
-        place.group = LAST;
-        for (const row of rows) {
-            if (row[field] === null) continue;
-            const currency = row[currencyField];
-            const group = currency === wanted ? FIRST : currency;
-            if (group === place.group) {
-                place.amount -= row[field];
-            } else if (group < place.group) {
-                place.group = group;
-                place.amount = -row[field];
-            }
+const byValue = (place, { amounts, currencies }, { from, to }, wanted) => {
+    let [best, amount] = [LAST, 0n];
+    for (let slot = from; slot < to; slot += 1) {
+        if (currencies[slot] === NO_VALUE) continue;
+        const group = currencies[slot] === wanted ? FIRST : currencies[slot];
+        if (group === best) amount += amounts.get(slot);
+        else if (group < best) {
+            best = group;
+            amount = amounts.get(slot);
         }
-    };
+    }
+    place.group = best;
+    place.amount = -amount;
 };
 
-const RANKINGS = {
+/** Each sets the `group` and `amount` of a place from the selection's current material. */
+export const RANKINGS = {
     name: () => {},
-    quantity: byQuantity(false),
-    "-quantity": byQuantity(true),
-    value: byValue("purchase"),
-    saleValue: byValue("sale"),
-    expiry: (place, rows) => {
-        place.group = nextExpiryOf(rows) ?? NEVER;
+    quantity: byQuantity,
+    "-quantity": (place, selection) => {
+        byQuantity(place, selection);
+        place.amount = -place.amount;
+    },
+    value: (place, selection, wanted) =>
+        byValue(place, selection.table.values.purchase, selection, wanted),
+    saleValue: (place, selection, wanted) =>
+        byValue(place, selection.table.values.sale, selection, wanted),
+    expiry: (place, { table, from, to }) => {
+        place.group = LAST;
+        for (let slot = from; slot < to; slot += 1)
+            place.group = Math.min(place.group, table.expiries[slot]);
     },
 };
 
@@ -58,42 +59,24 @@ export const SORTS = Object.keys(RANKINGS);
 
 export const byPlace = (a, b) =>
     a.tier - b.tier ||
-    compare(a.group, b.group) ||
+    a.group - b.group ||
     compare(a.amount, b.amount) ||
-    byName(a, b);
+    a.position - b.position;
 
-/** Gives `entry => place`, with the material's `rows` and `lead`; null if it is not listed. */
-export const createPlacing = (filter, { sort, currency }) => {
-    const rank = RANKINGS[sort];
-    return entry => {
-        const rows = filter.rowsOf(entry);
-        if (rows === null || !filter.hasStatus(rows)) return null;
-        const lead = filter.leadOf(rows);
-        const place = {
-            tier: filter.isExact(lead) ? TIERS.exactBarcode : TIERS.other,
-            group: FIRST,
-            amount: 0n,
-            sortText: sortTextOf(lead.text),
-            id: entry.id,
-            rows,
-            lead,
-        };
-        rank(place, rows, currency);
-        return place;
-    };
+/** Positions shift with each new name, so a cursor holds the name itself. */
+export const cursorKeyOf = (index, { tier, group, amount, position }) => {
+    const { sortText, id } = index.entries[position];
+    return [tier, group, amount, sortText, id];
 };
 
-export const cursorKeyOf = ({ tier, group, amount, sortText, id }) => [
-    tier,
-    group,
-    amount,
-    sortText,
-    id,
-];
-
-export const readPlace = cursor => {
-    const values = readCursor(cursor, ["int", "text", "int", "text", "text"]);
+export const readPlace = (index, cursor) => {
+    const values = readCursor(cursor, ["int", "int", "int", "text", "text"]);
     if (!values) return null;
     const [tier, group, amount, sortText, id] = values;
-    return { tier: Number(tier), group, amount, sortText, id };
+    return {
+        tier: Number(tier),
+        group: Number(group),
+        amount,
+        position: index.positionAfter({ sortText, id }) - 1,
+    };
 };

@@ -6,10 +6,10 @@ import { todayOf } from "../companies/companies.js";
 import { createCatalogues } from "./catalogues.js";
 import { readDetail } from "./detail.js";
 import { writeExport } from "./export.js";
-import { createFilter } from "./filter.js";
 import { createItemWriter } from "./items.js";
 import { findAll, findPage } from "./listing.js";
 import * as schemas from "./schemas.js";
+import { Selection } from "./selection.js";
 import { sumUp } from "./totals.js";
 
 const JSON_TYPE = "application/json; charset=utf-8";
@@ -35,15 +35,18 @@ export const member = app => {
         return { rules, window, tests: stateTests(rules, window) };
     };
 
-    const openList = async (request, trial) => {
+    /** Runs `work` at once on the catalogue, before a sync can be applied to it. */
+    const withList = async (request, trial, work) => {
         const { company } = request;
         const view = await viewOf(request, trial);
-        return {
+        const catalogue = await catalogueOf(company);
+        const query = { currency: company.currencyA, ...request.query };
+        return work({
+            catalogue,
+            selection: new Selection(catalogue, query, view),
+            query,
             view,
-            query: { currency: company.currencyA, ...request.query },
-            filter: createFilter(request.query, view.tests),
-            catalogue: await catalogueOf(company),
-        };
+        });
     };
 
     app.get(
@@ -57,13 +60,13 @@ export const member = app => {
                 response: { 200: schemas.listReply },
             },
         },
-        async (request, reply) => {
-            const { catalogue, filter, query, view } = await openList(request);
-            const page = findPage(catalogue, filter, query);
-            const items = page.items.map(place => writeItem(place, view));
-            reply.type(JSON_TYPE);
-            return `{"items":[${items.join(",")}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
-        },
+        (request, reply) =>
+            withList(request, {}, ({ selection, query, view }) => {
+                const page = findPage(selection, query);
+                const items = page.items.map(place => writeItem(place, view));
+                reply.type(JSON_TYPE);
+                return `{"items":[${items.join(",")}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
+            }),
     );
 
     app.get(
@@ -78,17 +81,20 @@ export const member = app => {
                 response: { 200: schemas.totalsReply },
             },
         },
-        async request => {
-            const { catalogue, filter, view } = await openList(
+        request =>
+            withList(
                 request,
                 request.query,
-            );
-            return {
-                today: view.window.today,
-                expiryDays: view.rules.expiryDays,
-                ...sumUp(catalogue, filter, view, request.company),
-            };
-        },
+                ({ catalogue, selection, view }) => ({
+                    today: view.window.today,
+                    expiryDays: view.rules.expiryDays,
+                    ...sumUp(
+                        selection,
+                        catalogue.standingOf(view),
+                        request.company,
+                    ),
+                }),
+            ),
     );
 
     app.get(
@@ -103,14 +109,16 @@ export const member = app => {
                 response: { 200: schemas.exportReply },
             },
         },
-        async (request, reply) => {
-            const { catalogue, filter, query, view } = await openList(request);
-            const places = await findAll(catalogue, filter, query);
-            const pieces = writeExport(places, filter, view);
-            return reply
-                .type(JSON_TYPE)
-                .send(Readable.from(pieces, { objectMode: false }));
-        },
+        (request, reply) =>
+            withList(request, {}, async ({ selection, query, view }) => {
+                const pieces = writeExport(
+                    await findAll(selection, query),
+                    query.status,
+                    view,
+                );
+                reply.type(JSON_TYPE);
+                return Readable.from(pieces, { objectMode: false });
+            }),
     );
 
     app.get(

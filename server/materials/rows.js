@@ -1,6 +1,6 @@
-// Materials as this folder works with them: a row per store, with lots and values ready.
+// Materials as this folder works with them: a row per store, with its lots and search text.
 import { searchTextOf } from "../../core/materialSearch.js";
-import { byExpiry, valueOf } from "../../core/materials.js";
+import { byExpiry } from "../../core/materials.js";
 import { unpackLots } from "../sync/packing.js";
 
 const NO_LOTS = [];
@@ -33,32 +33,23 @@ const createSharing = () => {
     return text => known.get(text) ?? (known.set(text, text), text);
 };
 
-const toRow = (stored, share) => {
-    const row = {
-        id: share(stored.id),
-        storeId: share(stored.storeId),
-        name: share(stored.name),
-        barcode: share(stored.barcode),
-        text: share(searchTextOf(stored)),
-        unit: share(stored.unit),
-        qty: stored.qty,
-        minQty: stored.minQty,
-        tracksStock: stored.tracksStock === 1n,
-        purchasePrice: stored.purchasePrice,
-        purchaseCurrency: share(stored.purchaseCurrency),
-        purchaseValue: null,
-        salePrice: stored.salePrice,
-        currency: share(stored.currency),
-        saleValue: null,
-        lots:
-            stored.lots === "[]"
-                ? NO_LOTS
-                : unpackLots(stored.lots).sort(byExpiry),
-    };
-    row.purchaseValue = valueOf(row, "purchase");
-    row.saleValue = valueOf(row, "sale");
-    return row;
-};
+const toRow = (stored, share) => ({
+    id: share(stored.id),
+    storeId: share(stored.storeId),
+    name: share(stored.name),
+    barcode: share(stored.barcode),
+    text: share(searchTextOf(stored)),
+    unit: share(stored.unit),
+    qty: stored.qty,
+    minQty: stored.minQty,
+    tracksStock: stored.tracksStock === 1n,
+    purchasePrice: stored.purchasePrice,
+    purchaseCurrency: share(stored.purchaseCurrency),
+    salePrice: stored.salePrice,
+    currency: share(stored.currency),
+    lots:
+        stored.lots === "[]" ? NO_LOTS : unpackLots(stored.lots).sort(byExpiry),
+});
 
 /** A list of rows for each material among the results of `selectRows`. */
 export const groupRows = storedRows => {
@@ -69,6 +60,5 @@ export const groupRows = storedRows => {
         if (groups.at(-1)?.[0].id === row.id) groups.at(-1).push(row);
         else groups.push([row]);
     }
-    // An array that grew by pushing keeps room for 16 more.
-    return groups.map(rows => rows.slice());
+    return groups;
 };

@@ -1,31 +1,42 @@
 // The counts on the chips, and what the listed stock is worth.
-import { valueOf } from "../../core/materials.js";
 import { compare, toDecimal } from "../../core/money.js";
-import { lotState } from "../../core/stock.js";
+import { STOCK_STATES } from "../../core/stock.js";
+import { FLAGS, NO_VALUE, currencyText } from "./rowTable.js";
+import { AT_RISK, STATE_BITS, riskNumber } from "./standing.js";
+
+const STATE_SETS = 2 ** STOCK_STATES.length;
 
 class Valuation {
     #byCurrency = new Map();
     #unpriced = 0;
 
-    constructor(kind, window) {
-        Object.assign(this, { kind, window });
+    constructor(table, standing, kind) {
+        this.columns = table.values[kind];
+        this.standing = standing;
+        this.expiring = riskNumber(kind, "expiring");
+        this.expired = riskNumber(kind, "expired");
     }
 
-    add(row, value, currency) {
-        if (value === null) {
-            if (row.qty !== 0n) this.#unpriced += 1;
+    add(slot, flags, isAtRisk) {
+        const currency = this.columns.currencies[slot];
+        if (currency === NO_VALUE) {
+            if (flags & FLAGS.isNotZero) this.#unpriced += 1;
             return;
         }
         let total = this.#byCurrency.get(currency);
         if (total === undefined) {
-            total = { currency, stock: 0n, expiring: 0n, expired: 0n };
+            total = {
+                currency: currencyText(currency),
+                stock: 0n,
+                expiring: 0n,
+                expired: 0n,
+            };
             this.#byCurrency.set(currency, total);
         }
-        total.stock += value;
-        for (const lot of row.lots) {
-            const state = lotState(lot, this.window);
-            if (state !== null)
-                total[state] += valueOf(row, this.kind, lot.qty);
+        total.stock += this.columns.amounts.get(slot);
+        if (isAtRisk) {
+            total.expiring += this.standing.valueAtRisk(slot, this.expiring);
+            total.expired += this.standing.valueAtRisk(slot, this.expired);
         }
     }
 
@@ -49,32 +60,47 @@ class Valuation {
     }
 }
 
+/** `bySet` has the number of materials for each combination of states. */
+const countsOf = bySet => {
+    const having = bits =>
+        bySet.reduce(
+            (count, inSet, set) =>
+                (set & bits) === bits ? count + inSet : count,
+            0,
+        );
+    return {
+        all: having(0),
+        ...Object.fromEntries(
+            STOCK_STATES.map(state => [state, having(STATE_BITS[state])]),
+        ),
+    };
+};
+
 /** `counts` ignore the status, so that each chip says what choosing it would list. */
-export const sumUp = (catalogue, filter, { tests, window }, company) => {
-    const counts = { all: 0, low: 0, out: 0, expiring: 0, expired: 0 };
-    const purchase = new Valuation("purchase", window);
-    const sale = new Valuation("sale", window);
+export const sumUp = (selection, standing, company) => {
+    const { table } = selection;
+    const bySet = new Int32Array(STATE_SETS);
+    const purchase = new Valuation(table, standing, "purchase");
+    const sale = new Valuation(table, standing, "sale");
     let [count, negativeRows] = [0, 0];
-    for (const entry of catalogue.byId.values()) {
-        const rows = filter.rowsOf(entry);
-        if (rows === null) continue;
-        counts.all += 1;
-        if (rows.some(tests.low)) counts.low += 1;
-        if (rows.some(tests.out)) counts.out += 1;
-        if (rows.some(tests.expiring)) counts.expiring += 1;
-        if (rows.some(tests.expired)) counts.expired += 1;
-        if (!filter.hasStatus(rows)) continue;
+    selection.walk(0, () => {
+        const { from, to } = selection;
+        const states = standing.statesIn(from, to);
+        bySet[states % STATE_SETS] += 1;
+        if (!selection.hasStatus()) return;
         count += 1;
-        for (const row of rows) {
-            if (!row.tracksStock) continue;
-            if (row.qty < 0n) negativeRows += 1;
-            purchase.add(row, row.purchaseValue, row.purchaseCurrency);
-            sale.add(row, row.saleValue, row.currency);
+        for (let slot = from; slot < to; slot += 1) {
+            const flags = table.flags[slot];
+            if (!(flags & FLAGS.isTracked)) continue;
+            if (flags & FLAGS.isNegative) negativeRows += 1;
+            const isAtRisk = (states & AT_RISK) !== 0;
+            purchase.add(slot, flags, isAtRisk);
+            sale.add(slot, flags, isAtRisk);
         }
-    }
+    });
     const currencies = [company.currencyA, company.currencyB];
     return {
-        counts,
+        counts: countsOf(bySet),
         count,
         purchase: purchase.describe(currencies),
         sale: sale.describe(currencies),
