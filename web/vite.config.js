@@ -36,8 +36,9 @@ export default defineConfig(({ mode }) => ({
         extensions: [".web.jsx", ".web.js", ".jsx", ".js", ".mjs", ".json"],
     },
     build: {
-        outDir: fromRoot(process.env.WEB_DIR ?? "dist/web"),
-        emptyOutDir: true,
+        outDir: fromRoot(process.env.WEB_DIR || "dist/web"),
+        // Only our own folder is emptied: another may hold anything.
+        emptyOutDir: !process.env.WEB_DIR,
         chunkSizeWarningLimit: 1600,
     },
 }));
