@@ -19,7 +19,7 @@ const shelfKey = (id, storeId) => `${id} ${storeId}`;
 /** What a server holds after the history and some live syncs. */
 const afterTrading = profile => {
     const shop = openShop(profile, NOW);
-    const syncs = [shop.history];
+    const syncs = [...shop.history];
     for (let turn = 1; turn <= 40; turn += 1)
         syncs.push(shop.trade(NOW + turn * MINUTE));
     const latest = (part, keyOf) => [
@@ -123,19 +123,17 @@ for (const profile of [WHOLESALER, PHARMACY]) {
             test(`has every figure for today and nothing later ${when}`, () => {
                 const now = Date.parse(instant);
                 const today = dayAt(now, timeZone);
-                const { history } = openShop(profile, now);
-                const dates = history.operations.map(
-                    operation => operation.date,
+                const past = openShop(profile, now).history.flatMap(
+                    sync => sync.operations,
                 );
+                const dates = past.map(operation => operation.date);
                 assert.deepEqual(dates, dates.toSorted());
                 assert.equal(
                     dayOf(dates[0]),
                     addMonths(today, -profile.months),
                 );
                 assert.ok(dates.at(-1) <= wallTimeAt(now, timeZone));
-                const todays = history.operations.filter(
-                    ({ date }) => dayOf(date) === today,
-                );
+                const todays = past.filter(({ date }) => dayOf(date) === today);
                 for (const type of ["sale", "purchase", "expense"]) {
                     assert.ok(
                         todays.some(operation => operation.type === type),
