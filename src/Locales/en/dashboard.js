@@ -62,7 +62,7 @@ export default {
         title: "Stores side by side",
         none: "No store",
         unnamed: "Store {{id}}",
-        empty: "No sales, purchases or expenses in this period",
+        empty: "No operations to split by store in this period",
         estimated:
             "Each store's profit is estimated as sales − purchases − expenses.",
         companyHigher:
