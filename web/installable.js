@@ -28,7 +28,7 @@ export const installable = () =>
         },
         workbox: {
             clientsClaim: true,
-            globPatterns: ["**/*.{html,js,css,svg,woff2,wasm}"],
+            globPatterns: ["**/*.{html,js,css,svg,woff2}"],
             navigateFallbackDenylist: [/^\/(v1|health)\b/],
         },
     });

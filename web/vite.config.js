@@ -3,6 +3,7 @@ import react from "@vitejs/plugin-react";
 import { defineConfig, transformWithOxc } from "vite";
 import { trimmedFonts } from "./fonts.js";
 import { installable } from "./installable.js";
+import { precompressedScripts } from "./precompressed.js";
 
 const fromRoot = name => path.resolve(import.meta.dirname, "..", name);
 
@@ -29,6 +30,7 @@ export default defineConfig(({ mode }) => ({
             fontFolder: fromRoot("assets/fonts"),
         }),
         installable(),
+        precompressedScripts(),
     ],
     define: { __DEV__: mode !== "production", global: "globalThis" },
     resolve: {

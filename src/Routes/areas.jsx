@@ -1,5 +1,4 @@
 // Each area of the app declares its tab, screens and background work in its routes.js.
-import TabScreen from "../Components/TabScreen";
 import alerts from "../Screens/alerts/routes";
 import balances from "../Screens/balances/routes";
 import dashboard from "../Screens/dashboard/routes";
@@ -15,7 +14,7 @@ const each = part => AREAS.flatMap(area => area[part] ?? []);
 
 const Settings = () => (
     <SettingsScreen
-        unsentCount={support.useUnsentCount?.() ?? 0}
+        unsentCount={support.useUnsentCount()}
         signOutSteps={each("onSignOut")}
     />
 );
@@ -28,18 +27,7 @@ const SETTINGS = {
     needsCompany: false,
 };
 
-export const TABS = [
-    dashboard.tab
-        ? []
-        : {
-              name: "Dashboard",
-              path: "",
-              label: "tabs.dashboard",
-              icon: "home",
-              component: () => <TabScreen title="Dashboard" />,
-          },
-    each("tab"),
-].flat();
+export const TABS = each("tab");
 
 export const homeOf = role => (role === "agent" ? "AgentQueue" : "Tabs");
 
