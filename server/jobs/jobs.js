@@ -8,16 +8,18 @@ import { ApiError } from "../errors.js";
 
 const POSTGRES_WRITERS = 4;
 
-const startPool = ({ databaseUrl, dataDir }, options) =>
+const startPool = ({ databaseUrl, dataDir }) =>
     new Piscina({
         filename: import.meta.resolve("./worker.js"),
         workerData: { databaseUrl, dataDir },
+        minThreads: 0,
         maxThreads: 1,
+        // Longer than the usual gap between two syncs.
+        idleTimeout: 10 * MINUTE,
         concurrentTasksPerWorker: POSTGRES_WRITERS,
         // The default parks an idle thread, which would freeze its database sockets.
         atomics: "disabled",
         recordTiming: false,
-        ...options,
     });
 
 const stopPool = async pool => {
@@ -26,11 +28,7 @@ const stopPool = async pool => {
 };
 
 export const startJobs = ({ config, database, clock }) => {
-    const writers = startPool(config, { minThreads: 1, idleTimeout: Infinity });
-    const readers = startPool(config, {
-        minThreads: 0,
-        idleTimeout: 5 * MINUTE,
-    });
+    const [writers, readers] = [startPool(config), startPool(config)];
     // One job at a time joins SQLite's queue, so a short write waits for one job at most.
     const writing = pLimit(database.engine === "sqlite" ? 1 : POSTGRES_WRITERS);
     const heavy = pLimit(1);
