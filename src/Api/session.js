@@ -1,4 +1,5 @@
 import { wipeFiles } from "../Device/files";
+import { resetAddress } from "../Device/page";
 import { ifPossible } from "../Device/storage";
 import i18n from "../Locales";
 import { userStorage } from "../Offline/userStorage";
@@ -25,6 +26,7 @@ const runAll = steps => Promise.allSettled(steps.map(async step => step()));
 
 const wipeDevice = async user => {
     await endSession();
+    resetAddress();
     await Promise.allSettled([
         userStorage(user.id).clear(),
         wipeFiles(user.id),

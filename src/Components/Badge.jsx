@@ -4,6 +4,8 @@ import Txt from "./Txt";
 
 const MOST = 99;
 
+export const badgeText = count => (count > MOST ? `${MOST}+` : String(count));
+
 /** A count on the corner of an icon. The control's own label should say it too. */
 const Badge = ({ count, style }) => (
     <View aria-hidden style={[styles.badge, style]}>
@@ -14,7 +16,7 @@ const Badge = ({ count, style }) => (
             tone="white"
             allowFontScaling={false}
         >
-            {count > MOST ? `${MOST}+` : count}
+            {badgeText(count)}
         </Txt>
     </View>
 );

@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colorOf, colors, layout, radius } from "../Config/theme";
-import Badge from "./Badge";
+import Badge, { badgeText } from "./Badge";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 const IconButton = ({
     icon,
+    label,
     tone = "blue",
     badge,
     outlined,
@@ -15,6 +16,7 @@ const IconButton = ({
 }) => (
     <Touchable
         aria-busy={busy}
+        label={badge ? `${label} (${badgeText(badge)})` : label}
         {...props}
         style={[styles.button, outlined && styles.outlined, style]}
     >

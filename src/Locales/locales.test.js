@@ -4,6 +4,7 @@ import ar from "./ar";
 import en from "./en";
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
+const PRODUCT_NAMES = /Excel/g;
 const FORMS = {
     en: ["one", "other"],
     ar: ["zero", "one", "two", "few", "many", "other"],
@@ -54,7 +55,8 @@ test("an Arabic text holds the same values as its English one", () => {
 });
 
 test("nothing is left untranslated", () => {
-    const isEnglish = text => /[a-z]/.test(wordsOf(text));
+    const isEnglish = text =>
+        /[a-z]/.test(wordsOf(text).replace(PRODUCT_NAMES, ""));
 
     expect(
         [...TEXTS.ar].filter(([, text]) => text === "" || isEnglish(text)),

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Badge from "../Components/Badge";
+import Badge, { badgeText } from "../Components/Badge";
 import Icon from "../Components/Icon";
 import Touchable from "../Components/Touchable";
 import Txt from "../Components/Txt";
@@ -20,13 +20,27 @@ const Tab = ({ tab, isActive, onPress }) => {
             role="tab"
             aria-selected={isActive}
             label={
-                number > 0 ? t("common.withCount", { label, number }) : label
+                number > 0
+                    ? t("common.withCount", {
+                          label,
+                          number: badgeText(number),
+                      })
+                    : label
             }
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={onPress}
             style={styles.tab}
         >
+            {/* Five labels share the width, so they keep their size, as the system's do. */}
+            <Txt
+                variant="caption"
+                tone={tone}
+                align="center"
+                allowFontScaling={false}
+            >
+                {label}
+            </Txt>
             <View style={[styles.icon, isActive && styles.active]}>
                 <Icon
                     name={isActive ? activeIcon : icon}
@@ -37,15 +51,6 @@ const Tab = ({ tab, isActive, onPress }) => {
                     <Badge count={number} style={styles.badge} />
                 ) : null}
             </View>
-            {/* Five labels share the width, so they keep their size, as the system's do. */}
-            <Txt
-                variant="caption"
-                tone={tone}
-                align="center"
-                allowFontScaling={false}
-            >
-                {label}
-            </Txt>
         </Touchable>
     );
 };
@@ -84,6 +89,8 @@ const styles = StyleSheet.create({
     tabs: { ...column, flexDirection: "row" },
     tab: {
         flexGrow: 1,
+        // The label comes first for voice control, and is drawn last.
+        flexDirection: "column-reverse",
         minHeight: layout.header,
         alignItems: "center",
         justifyContent: "center",

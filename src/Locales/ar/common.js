@@ -25,7 +25,7 @@ export default {
         yesterday: "أمس",
         appearsAfterSync: "تظهر البيانات هنا بعد مزامنة برنامج سطح المكتب.",
         rangeBackwards: "يجب ألا يكون تاريخ البداية بعد تاريخ النهاية.",
-        withCount: "{{label}}، الجديد: {{number}}",
+        withCount: "{{label}}، {{number}} جديد",
     },
     tabs: {
         dashboard: "الرئيسية",

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
     KeyboardAvoidingView,
@@ -23,6 +23,7 @@ import {
     space,
 } from "../../Config/theme";
 import Gradient from "../../Device/Gradient";
+import { setPageTitle } from "../../Device/page";
 import { LANGUAGE_NAMES } from "../../Locales/names";
 import { useSession } from "../../stores/session";
 import CodeStep from "./CodeStep";
@@ -39,6 +40,9 @@ const SignInScreen = () => {
     const otherLanguage = LANGUAGES.find(
         language => language !== i18n.language,
     );
+
+    // The title of the last user's screen may name one of their clients.
+    useEffect(() => setPageTitle(t("common.appName")), [t]);
 
     return (
         <Gradient

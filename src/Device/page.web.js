@@ -1,0 +1,5 @@
+export const resetAddress = () => window.history.replaceState(null, "", "/");
+
+export const setPageTitle = title => {
+    document.title = title;
+};
