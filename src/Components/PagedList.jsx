@@ -3,6 +3,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { space } from "../Config/theme";
+import Button from "./Button";
 import FreshnessNotice from "./FreshnessNotice";
 import Gutter from "./Gutter";
 import Notice from "./Notice";
@@ -22,17 +23,19 @@ const ListEnd = ({ list }) => {
     const { t } = useTranslation();
     if (list.isFetchingNextPage)
         return <StateView compact busy title={t("state.loading")} />;
+    if (!list.hasNextPage || !hasData(list)) return null;
+
     // A list that stops short must not look complete.
-    return list.hasNextPage && list.isError ? (
+    const onPress = () => list.fetchNextPage();
+    return list.isError ? (
         <Notice
             tone="amber"
             text={t("state.moreFailed")}
-            action={{
-                label: t("common.retry"),
-                onPress: () => list.fetchNextPage(),
-            }}
+            action={{ label: t("common.retry"), onPress }}
         />
-    ) : null;
+    ) : (
+        <Button kind="plain" label={t("state.showMore")} onPress={onPress} />
+    );
 };
 
 const PagedList = ({

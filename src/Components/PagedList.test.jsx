@@ -57,6 +57,22 @@ test("says that a list is cut short, and goes on after a retry", async () => {
     expect(shownThings()).toEqual(["Thing 1", "Thing 2"]);
 });
 
+test("still offers the rest after a refresh has cleared the failure", async () => {
+    let isBroken = true;
+    fakeApi.on(ROUTE, ({ query }) => {
+        if (query.cursor && isBroken) throw refusal(500, "internal");
+        return query.cursor ? page([2]) : page([1], "next");
+    });
+    await renderPart(<Things />);
+    await screen.findByText("Couldn't load the rest of the list.");
+
+    isBroken = false;
+    await act(() => refreshCompany("c1"));
+    fireEvent.press(await screen.findByRole("button", { name: "Show more" }));
+
+    expect(await screen.findByText("Thing 2")).toBeOnTheScreen();
+});
+
 test("tells loading from empty, and keeps its header in both", async () => {
     let answer;
     fakeApi.on(ROUTE, () => new Promise(resolve => (answer = resolve)));

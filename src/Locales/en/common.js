@@ -53,6 +53,7 @@ export default {
         offline: "Offline – showing data from {{time}}",
         outdated: "Couldn't refresh – showing data from {{time}}",
         updating: "Updating – showing data from {{time}}",
+        showMore: "Show more",
         moreFailed: "Couldn't load the rest of the list.",
         crashed: "Something went wrong on this screen",
         crashedHint: "Your data is safe. Try again, or go back.",
