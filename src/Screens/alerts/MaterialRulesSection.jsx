@@ -16,7 +16,11 @@ const Rules = ({ rules }) => {
     const { saveRule } = usePreferenceChanges();
 
     const rowOf = ({ materialId, name }, removeKey) => {
-        const title = name ?? t("alerts.material.unlisted", { id: materialId });
+        // A rule that was just saved has no name until the list is fetched again.
+        const title =
+            name === null
+                ? t("alerts.material.unlisted", { id: materialId })
+                : (name ?? materialId);
         return {
             id: materialId,
             title,
