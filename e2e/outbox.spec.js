@@ -156,7 +156,7 @@ test("a ticket of a lost company is kept, and goes when the company is back", as
     await support.button("form.submit").click();
     await expect(support.messages).toContainText([/Queued|Sending/]);
 
-    await server.revoke(company, owner.contact);
+    const { customerCode } = await server.revoke(company, owner.contact);
     restore();
     await page.reload();
     await expect(support.messages).toContainText([
@@ -164,7 +164,7 @@ test("a ticket of a lost company is kept, and goes when the company is back", as
     ]);
     await app.expectAccessible();
 
-    await owner.post("/companies/link", { customerCode: company.customerCode });
+    await owner.post("/companies/link", { customerCode });
     await expect(support.status).toContainText("Open");
     expect(await textsOf(owner)).toEqual([["First"]]);
 });

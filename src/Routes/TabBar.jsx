@@ -38,6 +38,8 @@ const Tab = ({ tab, isActive, onPress }) => {
                 tone={tone}
                 align="center"
                 allowFontScaling={false}
+                numberOfLines={1}
+                style={styles.label}
             >
                 {label}
             </Txt>
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     tabs: { ...column, flexDirection: "row" },
     tab: {
         flexGrow: 1,
+        flexShrink: 1,
         // The label comes first for voice control, and is drawn last.
         flexDirection: "column-reverse",
         minHeight: layout.header,
@@ -97,7 +100,9 @@ const styles = StyleSheet.create({
         gap: space.xxs,
         paddingVertical: 6,
     },
+    label: { maxWidth: "100%" },
     icon: {
+        maxWidth: "100%",
         width: 52,
         height: 28,
         alignItems: "center",
