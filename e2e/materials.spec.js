@@ -138,7 +138,8 @@ test("lists a material as low by the member's own minimum", async ({
 }) => {
     const { rows, chip, expectNames } = await openShop({ server, app, page });
     await rows.filter({ hasText: SALT }).click();
-    await page.getByRole("textbox").fill("12");
+    await page.getByRole("button", { name: "My minimum" }).click();
+    await page.getByLabel("Low at or below").fill("12");
     await page.getByRole("button", { name: "Save" }).click();
     await expect(page.getByTestId("store-stock")).toContainText("Minimum 12");
     await page.getByRole("button", { name: "Back" }).click();

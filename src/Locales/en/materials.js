@@ -38,8 +38,8 @@ export default {
         title: "Stock value",
         purchase: "At purchase price",
         sale: "At sale price",
-        expiring_one: "Expires within {{count}} day",
-        expiring_other: "Expires within {{count}} days",
+        expiring_one: "Expiring ({{count}} day)",
+        expiring_other: "Expiring ({{count}} days)",
         expired: "Expired",
         none: "No prices have been sent for this stock.",
         noPurchase_one:
