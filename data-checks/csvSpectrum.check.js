@@ -13,14 +13,16 @@ for (const file of files) {
         const path = dataPath("csv-spectrum", "csvs", file);
         const table = await openTable({ file, path, entries: [] });
         const records = [];
-        await table.eachRow((_, cells) => {
-            assert.equal(table.faultOfRow(cells), null);
-            records.push(
-                Object.fromEntries(
-                    table.names.map((name, index) => [name, cells[index]]),
-                ),
-            );
-        });
+        for await (const rows of table.batches()) {
+            for (const { cells } of rows) {
+                assert.equal(table.faultOfRow(cells), null);
+                records.push(
+                    Object.fromEntries(
+                        table.names.map((name, index) => [name, cells[index]]),
+                    ),
+                );
+            }
+        }
         const expected = dataPath(
             "csv-spectrum",
             "json",

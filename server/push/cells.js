@@ -11,6 +11,7 @@ const SPREADSHEET_ERROR =
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$/i;
 /** How exports stop Excel from dropping zeros: ="00123" and '00123. */
 const KEPT_AS_TEXT = /^(?:="(.*)"|'(\d+))$/;
+const MAY_BE_DRESSED = new RegExp(`^[\\s=']|\\s$|${INVISIBLE.source}`);
 const FLAGS = new Map([
     ...["true", "yes", "y", "1", "نعم"].map(word => [word, true]),
     ...["false", "no", "n", "0", "لا"].map(word => [word, false]),
@@ -18,14 +19,13 @@ const FLAGS = new Map([
 
 /** Gives a cell without its padding, or null where it is empty. */
 export const createCleaner = ({ empty = [] }) => {
-    const emptyWords = new Set(["", ...[empty].flat()]);
+    const emptyWords = ["", empty].flat();
     return cell => {
         if (typeof cell !== "string") return cell ?? null;
-        const text = cell
-            .replace(INVISIBLE, "")
-            .trim()
-            .replace(KEPT_AS_TEXT, "$1$2");
-        return emptyWords.has(text) ? null : text;
+        const text = MAY_BE_DRESSED.test(cell)
+            ? cell.replace(INVISIBLE, "").trim().replace(KEPT_AS_TEXT, "$1$2")
+            : cell;
+        return emptyWords.includes(text) ? null : text;
     };
 };
 
@@ -68,9 +68,9 @@ const wordReader = (setting, meanings, entry) => {
 };
 
 const dayReader = entry => {
-    const { observe, read } = createDateReader(entry.dateOrder);
+    const dates = createDateReader(entry.dateOrder);
     const readDay = value => {
-        const time = read(value);
+        const time = dates.read(value);
         // Many programs write a day as its midnight, in whatever zone.
         if (!hasOffset(time) || time.includes("T00:00:00")) {
             return time.slice(0, 10);
@@ -79,7 +79,7 @@ const dayReader = entry => {
             `${quote(value)} must be a day, with no time zone.`,
         );
     };
-    return { observe, read: readDay };
+    return { ...dates, read: readDay };
 };
 
 const READERS = {
@@ -95,6 +95,7 @@ const READERS = {
     }),
     decimal: (entry, numbers) => ({
         observe: numbers.observe,
+        isUnsure: () => !entry.decimalMark && numbers.isUnsure(),
         read: value => numbers.read(value, entry.decimalMark),
     }),
     day: dayReader,
@@ -116,14 +117,15 @@ const refuseError = value => {
 
 /**
  * Turns one field's cells into values of the sync format. `read` throws a CellFault;
- * `observe`, where there is one, learns the file's habits beforehand.
+ * `observe`, where there is one, learns the file's habits beforehand, and `isUnsure` says
+ * that the rows so far do not settle them.
  */
 export const createCellReader = (entry, field, numbers) => {
     const kind = PARTS[entry.part].fields[field];
-    const { observe, read } = READERS[kind](entry, numbers);
+    const { read, ...learning } = READERS[kind](entry, numbers);
     const prefix = entry.idPrefix[field];
     return {
-        observe,
+        ...learning,
         read: value => {
             if (value[0] === "#") refuseError(value);
             return prefix ? prefix + read(value) : read(value);

@@ -25,13 +25,16 @@ export const matchColumns = (entry, names) => {
         .map(([field, column]) => [field, indexesOf(column)])
         .filter(([, indexes]) => indexes.length > 0);
     const indexes = new Map(found);
-    const { fields, needs } = PARTS[entry.part];
+    const { fields, needs, needsOneOf } = PARTS[entry.part];
     const isExpected = field =>
         entry.columns[field] ||
         (needs.includes(field) && !(field in entry.fixed));
     const missing = Object.keys(fields)
         .filter(field => isExpected(field) && !indexes.has(field))
         .map(field => entry.columns[field] ?? field);
+    const isGiven = field =>
+        indexes.has(field) || field in entry.fixed || entry.columns[field];
+    if (needsOneOf && !needsOneOf.some(isGiven)) missing.push(needsOneOf[0]);
     return { indexes, missing };
 };
 

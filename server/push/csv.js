@@ -1,4 +1,5 @@
 import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
 import { pipeline } from "node:stream";
 import { CsvError, parse } from "csv-parse";
 import iconv from "iconv-lite";
@@ -10,8 +11,9 @@ const MAX_ROW_BYTES = 1024 * 1024;
 const UNCLOSED_QUOTE =
     "a quotation mark opens this cell but none ends it. Double those inside a cell.";
 
-const openRecords = (path, encoding, options) =>
-    pipeline(
+/** Yields the records in lists, since waiting for each costs as much as parsing it. */
+async function* readRecords(path, encoding, options) {
+    const parser = pipeline(
         createReadStream(path),
         iconv.decodeStream(encoding),
         parse({
@@ -27,6 +29,12 @@ const openRecords = (path, encoding, options) =>
         // The parser's iterator throws whatever failed.
         () => {},
     );
+    for await (const first of parser) {
+        const records = [first];
+        for (let next; (next = parser.read());) records.push(next);
+        yield records;
+    }
+}
 
 const faultOfCell = (cell, encoding, delimiter) => {
     if (cell.includes("\uFFFD") || cell.includes("\0")) {
@@ -38,12 +46,19 @@ const faultOfCell = (cell, encoding, delimiter) => {
     return runsOn ? UNCLOSED_QUOTE : null;
 };
 
+/** Whether a file ends with a line end, of which UTF-16 leaves a zero, or with Ctrl+Z. */
+export const endsItsLine = async ({ path }) => {
+    const start = Math.max(0, (await stat(path)).size - 1);
+    const [bytes] = await createReadStream(path, { start }).toArray();
+    return [0x0a, 0x0d, 0x00, 0x1a].includes(bytes?.[0]);
+};
+
 /** The ways in which a text file may be a table: one for each delimiter. */
 export const csvTables = ({ file, path }, { encoding = "UTF-8" }) =>
     DELIMITERS.map(delimiter => ({
         delimiter,
         faultOfCell: cell => faultOfCell(cell, encoding, delimiter),
-        async *rows(limit) {
+        async *batches(limit) {
             // A preview under the wrong delimiter meets errors that the file does not have.
             const preview = limit && {
                 to: limit,
@@ -52,13 +67,12 @@ export const csvTables = ({ file, path }, { encoding = "UTF-8" }) =>
             let row = 0;
             try {
                 const options = { delimiter, ...preview };
-                for await (const cells of openRecords(
+                for await (const records of readRecords(
                     path,
                     encoding,
                     options,
                 )) {
-                    row += 1;
-                    yield { row, cells };
+                    yield records.map(cells => ({ row: (row += 1), cells }));
                 }
             } catch (error) {
                 if (!(error instanceof CsvError)) throw error;

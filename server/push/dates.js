@@ -1,4 +1,4 @@
-import { DAY, isDay, parseWallTime } from "../../core/days.js";
+import { DAY, isDay, parseInstant, parseWallTime } from "../../core/days.js";
 import { toLatinDigits } from "../../core/digits.js";
 import { CellFault, quote } from "./faults.js";
 
@@ -52,7 +52,8 @@ const timeOf = ([, hour, minute, second = "00", fraction = "", half, zone]) => {
     const hours = half ? (hour % 12) + (/^[pم]/i.test(half) ? 12 : 0) : hour;
     const offset = /^(z|utc)$/i.test(zone) ? "Z" : (zone ?? "");
     const time = `T${two(hours)}:${minute}:${second}${fraction}${offset}`;
-    return parseWallTime(`2000-01-01${time}`, "UTC") && time;
+    if (hours > 23 || minute > 59 || second > 59) return null;
+    return !offset || parseInstant(`2000-01-01${time}`) !== null ? time : null;
 };
 
 /** A spreadsheet's date has no zone; its reader gives the wall time as if it were UTC. */
@@ -79,17 +80,17 @@ const split = value => {
 const ordersOf = days => Object.keys(days).filter(order => days[order]);
 
 /**
- * Reads the dates of one column as ISO text. Every cell is shown to `observe` first, so
- * that one 25.03.2026 settles the order of the rest.
+ * Reads the dates of one column as ISO text. Every cell is shown to `observe` first. While
+ * `isUnsure`, later cells must be too, so that one 25.03.2026 settles the order of the rest.
  */
 export const createDateReader = dateOrder => {
     let possible = dateOrder ? [dateOrder] : ["dmy", "mdy", "ymd"];
+    let needsOrder = false;
 
     const chooseDay = (value, days) => {
         const orders = ordersOf(days).filter(order => possible.includes(order));
-        if (new Set(orders.map(order => days[order])).size === 1) {
-            return days[orders[0]];
-        }
+        const day = days[orders[0]];
+        if (day && orders.every(order => days[order] === day)) return day;
         if (dateOrder) {
             throw new CellFault(
                 `${quote(value)} does not fit "dateOrder": "${dateOrder}".`,
@@ -105,11 +106,13 @@ export const createDateReader = dateOrder => {
 
     return {
         observe: value => {
+            if (possible.length === 1) return;
             if (typeof value !== "string" || ISO.test(value)) return;
             const orders = ordersOf(split(value).days);
             const left = possible.filter(order => orders.includes(order));
-            if (left.length > 0) possible = left;
+            if (left.length > 0) [possible, needsOrder] = [left, true];
         },
+        isUnsure: () => needsOrder && possible.length > 1,
         read: value => {
             const { days, time } = split(value);
             if (time === null || ordersOf(days).length === 0) {

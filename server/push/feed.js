@@ -11,20 +11,25 @@ const reasonOf = error => {
     throw error;
 };
 
-const REMEMBERED_CELLS = 10_000;
+const REMEMBERED_CELLS = 20_000;
 
-/** A column repeats its dates, prices and names, and reading a cell is most of the work. */
+/**
+ * A column repeats its prices and words, and an invoice's rows repeat its time. The first
+ * cells are kept for good: replacing them costs a column of unique cells more than it saves.
+ */
 const remembering = read => {
     const known = new Map();
+    let [lastCell, lastValue] = ["", read("")];
     return cell => {
-        if (typeof cell !== "string") return read(cell);
+        if (cell instanceof Date) return read(cell);
+        if (cell === lastCell) return lastValue;
         let value = known.get(cell);
         if (value === undefined) {
-            if (known.size === REMEMBERED_CELLS) known.clear();
             value = read(cell);
-            known.set(cell, value);
+            if (known.size < REMEMBERED_CELLS) known.set(cell, value);
         }
-        return value;
+        lastCell = cell;
+        return (lastValue = value);
     };
 };
 
@@ -53,21 +58,26 @@ export const createFeed = (entry, table, numbers) => {
     const { part } = entry;
     const clean = createCleaner(entry);
     const fixed = readFixed(entry, numbers);
-    const onRawCells = use =>
-        remembering(cell => {
+    const onRawCells = (use, field) => {
+        const useRaw = cell => {
             const value = clean(cell);
             return value === null ? null : (use(value) ?? null);
-        });
+        };
+        const isQuick = ["text", "code"].includes(PARTS[part].fields[field]);
+        return isQuick ? useRaw : remembering(useRaw);
+    };
     const columns = locateColumns(entry, table).map(column => {
-        const { observe, read } = createCellReader(
+        const { field } = column;
+        const { observe, isUnsure, read } = createCellReader(
             entry,
-            column.field,
+            field,
             numbers,
         );
         return {
             ...column,
-            observe: observe && onRawCells(observe),
-            read: onRawCells(read),
+            observe: observe && onRawCells(observe, field),
+            isUnsure,
+            read: onRawCells(read, field),
             isNeeded:
                 PARTS[part].needs.includes(column.field) &&
                 !(column.field in fixed),
@@ -92,6 +102,8 @@ export const createFeed = (entry, table, numbers) => {
         observe: cells => {
             for (const { index, observe } of observed) observe(cells[index]);
         },
+
+        isUnsure: () => observed.some(column => column.isUnsure()),
 
         hasValue: (cells, field) =>
             field in fixed || clean(cells[columnOf(field)?.index]) !== null,

@@ -167,6 +167,10 @@ test("two invoices with one number are not merged", async () => {
         /row 3, column "date"/,
     );
     await assertRefused(
+        { mapping, "sales.csv": [...first, "1,2026-03-11,p,Tea,1,2"] },
+        /row 3, column "date".*Two invoices cannot share an id/,
+    );
+    await assertRefused(
         { mapping, "sales.csv": first, "sales (copy).csv": first },
         /already in sales/,
     );

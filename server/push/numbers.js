@@ -53,11 +53,12 @@ const fromFloat = value =>
     shortest(Math.abs(value) < 1e-6 ? "0" : String(value));
 
 /**
- * Reads the numbers of one file. Every cell is shown to `observe` first, so that those
- * which can only be read one way settle those like 1,234, which can be read two.
+ * Reads the numbers of one file. Every cell is shown to `observe` first. Once one like 1,234
+ * makes it `isUnsure`, the whole file must be, so that those with one reading settle it.
  */
 export const createNumberReader = ({ delimiter }) => {
     const seen = { point: false, comma: false, groupingPoints: false };
+    let hasTwoReadings = false;
 
     const settledMark = text => {
         const hasPoint = text.includes(".");
@@ -89,11 +90,13 @@ export const createNumberReader = ({ delimiter }) => {
         observe: value => {
             if (typeof value !== "string") return;
             const { ".": point, ",": comma } = readingsOf(value);
+            if (point && comma && point !== comma) hasTwoReadings = true;
             if (point && !comma) seen.point = true;
             if (comma && !point) {
                 seen[value.includes(",") ? "comma" : "groupingPoints"] = true;
             }
         },
+        isUnsure: () => hasTwoReadings,
         read: (value, decimalMark) => {
             const decimal =
                 typeof value === "number"

@@ -66,6 +66,8 @@ export const PARTS = {
             profit: decimal,
         },
         needs: ["date", "currency"],
+        // An absent figure is zero, and a summary wins over the day's operations.
+        needsOneOf: ["sales", "purchases", "expenses", "profit"],
         key: ["date", "currency"],
     },
     operations: {

@@ -7,9 +7,11 @@ import { bodyOf, planRequests, widen } from "./requests.js";
 const ANY_COMPANY = { timeZone: "UTC" };
 const CHILD_FIELD = /^(?:lines|lots)\W(\d+)\W+(\w+)$/;
 
-const faultsOf = body => {
+const faultsOf = ({ rows }) => {
+    const body = {};
+    for (const { part, record } of rows) (body[part] ??= []).push(record);
     try {
-        readSnapshot(JSON.parse(body), ANY_COMPANY);
+        readSnapshot(body, ANY_COMPANY);
         return [];
     } catch (error) {
         if (Array.isArray(error.details)) return error.details;
@@ -23,7 +25,12 @@ const reportFault = (exported, request, fault, faults) => {
         fault.row
     ];
     const place = row
-        ? exported.placeOf(fault.part, row.key, field, child && Number(child))
+        ? exported.placeOf(
+              fault.part,
+              row.record,
+              field,
+              child && Number(child),
+          )
         : { file: fault.part };
     faults.add(place, `${field} ${fault.reason}.`);
 };
@@ -34,20 +41,19 @@ const reportFault = (exported, request, fault, faults) => {
  */
 export const prepareRequests = (exported, options) => {
     const faults = createFaults();
-    const [requests, complete] = [[], {}];
+    const [requests, closing, complete] = [[], [], {}];
     for (const request of planRequests(exported, options)) {
-        const body = bodyOf(exported, request, options);
-        for (const fault of faultsOf(body)) {
+        for (const fault of request.isClosing ? [] : faultsOf(request)) {
             reportFault(exported, request, fault, faults);
         }
         for (const [part, extent] of Object.entries(request.complete)) {
             complete[part] = widen(complete[part], extent);
         }
-        requests.push({
-            body: gzipSync(body, { level: 3 }),
+        (request.isClosing ? closing : requests).push({
+            body: gzipSync(bodyOf(exported, request, options), { level: 1 }),
             rows: request.rows.length,
         });
     }
     faults.throwIfAny();
-    return { requests, complete };
+    return { requests: [...requests, ...closing], complete };
 };

@@ -43,7 +43,7 @@ export function* snapshotText(exported, complete, options) {
     for (const part of exported.parts) {
         yield `,\n"${part}":[`;
         let separator = "\n";
-        for (const { record } of exported.rows(part)) {
+        for (const record of exported.rows(part)) {
             yield separator + JSON.stringify(record);
             separator = ",\n";
         }

@@ -3,7 +3,7 @@ import { MAX_SYNC_BYTES, MAX_SYNC_ROWS } from "../../core/limits.js";
 import { possibleDays } from "./dates.js";
 import { PushError } from "./faults.js";
 import { PARTS } from "./parts.js";
-import { describeKey } from "./stage.js";
+import { describeKey, keyOf } from "./stage.js";
 
 /** Well under the server's limits, so that a retry on a poor connection costs little. */
 const USUAL_SIZE = { rows: 10_000, bytes: 4 * 1024 * 1024 };
@@ -11,9 +11,9 @@ const USUAL_SIZE = { rows: 10_000, bytes: 4 * 1024 * 1024 };
 const LARGEST_SIZE = { rows: MAX_SYNC_ROWS, bytes: MAX_SYNC_BYTES - 1024 };
 const LIMITS_TEXT = `one request (${MAX_SYNC_ROWS} rows, ${MAX_SYNC_BYTES / 2 ** 20} MB)`;
 
-const exceeds = (size, ...batches) =>
-    batches.reduce((sum, batch) => sum + batch.rows.length, 0) > size.rows ||
-    batches.reduce((sum, batch) => sum + batch.bytes, 0) > size.bytes;
+const exceeds = (size, batch, more = { rows: [], bytes: 0 }) =>
+    batch.rows.length + more.rows.length > size.rows ||
+    batch.bytes + more.bytes > size.bytes;
 
 /** Rows that must travel together. `refusal` says why, should they outgrow a request. */
 const createBlock = refusal => ({ rows: [], bytes: 0, refusal });
@@ -26,19 +26,21 @@ const addRow = (block, row) => {
     }
 };
 
+const encode = (part, record) => {
+    const json = JSON.stringify(record);
+    return { part, record, json, bytes: Buffer.byteLength(json) + 1 };
+};
+
 function* encodedRows(exported, part, options) {
-    for (const { key, record } of exported.rows(part, options)) {
-        const json = JSON.stringify(record);
-        const bytes = Buffer.byteLength(json) + 1;
-        yield { part, key, json, bytes, date: record.date };
-    }
+    for (const record of exported.rows(part, options))
+        yield encode(part, record);
 }
 
 function* singleRows(exported, part) {
     for (const row of encodedRows(exported, part)) {
         const block = createBlock(
             () =>
-                `In ${part}, ${describeKey(part, row.key)} alone is larger than ${LIMITS_TEXT}.`,
+                `In ${part}, ${describeKey(part, keyOf(part, row.record))} alone is larger than ${LIMITS_TEXT}.`,
         );
         addRow(block, row);
         yield block;
@@ -57,12 +59,13 @@ function* wholePart(exported, part) {
 function* dayBlocks(exported, part) {
     let block = null;
     for (const row of encodedRows(exported, part, { byDay: true })) {
-        const [day, lastDay] = possibleDays(row.date);
+        const [day, lastDay] = possibleDays(row.record.date);
         if (block && block.day !== day) yield block;
         if (block?.day !== day) {
             block = { ...createBlock(cannotSplit(`${part} of ${day}`)), day };
         }
-        addRow(block, { ...row, lastDay });
+        row.lastDay = lastDay;
+        addRow(block, row);
     }
     if (block) yield block;
 }
@@ -103,8 +106,25 @@ export const widen = (complete, next) =>
     complete?.from ? { from: complete.from, to: next.to } : next;
 
 /**
- * Splits an export into requests: `{ rows, complete }`, each row with its `part`, `key` and
- * `json`. There is always one, since even an empty request shows that the export is alive.
+ * An operation that the server holds in this request's range may since have moved to a day
+ * of a later request. So the range is only marked complete once every row has arrived, by a
+ * closing request that repeats the range's operations. The server keeps their lines.
+ */
+const withLateRemoval = ({ rows, complete: { operations, ...complete } }) => {
+    if (!operations) return [{ rows, complete }];
+    const repeated = rows
+        .filter(row => row.part === "operations")
+        .map(row => encode(row.part, { ...row.record, lines: undefined }));
+    return [
+        { rows, complete },
+        { rows: repeated, complete: { operations }, isClosing: true },
+    ];
+};
+
+/**
+ * Splits an export into requests: `{ rows, complete }`, each row with its `part`, `record`
+ * and `json`. Those that are `isClosing` must be sent after all the others. There is always
+ * one request, since even an empty one shows that the export is alive.
  */
 export function* planRequests(exported, { complete, size = USUAL_SIZE }) {
     const createRequest = () => ({ ...createBlock(), complete: {} });
@@ -113,7 +133,7 @@ export function* planRequests(exported, { complete, size = USUAL_SIZE }) {
         for (const block of blocksOf(exported, part, complete)) {
             let { rows } = block;
             if (request.rows.length > 0 && exceeds(size, request, block)) {
-                yield request;
+                yield* withLateRemoval(request);
                 request = createRequest();
                 rows = [...(block.carried ?? []), ...rows];
             }

@@ -1,17 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
 import fc from "fast-check";
 import { addDays, parseWallTime } from "../../core/days.js";
 import { MAX_SYNC_ROWS } from "../../core/limits.js";
 import { possibleDays } from "./dates.js";
+import { prepareRequests } from "./prepare.js";
 import { planRequests } from "./requests.js";
 
 const COMPLETE = { complete: true, size: { rows: 3, bytes: Infinity } };
 
 const exportOf = (part, records) => ({
+    takenAt: "2026-03-10T11:00:00Z",
     parts: [part],
-    rows: () =>
-        records.map((record, index) => ({ key: `["${index}"]`, record })),
+    rows: () => records.map((record, id) => ({ id, ...record })),
 });
 
 const byDay = dates =>
@@ -51,7 +53,7 @@ test("in any zone, a complete range holds every row that falls in it, and no day
                 exportOf("operations", records),
                 COMPLETE,
             )) {
-                const held = rows.map(row => Number(JSON.parse(row.key)[0]));
+                const held = rows.map(row => row.record.id);
                 assert.equal(new Set(held).size, held.length);
                 held.forEach(index => sent.add(index));
                 if (!complete.operations) continue;
@@ -95,4 +97,29 @@ test("a complete part or day that outgrows a request is refused", () => {
         plan("operations", { date: "2026-03-10" }),
         /the operations of 2026-03-10 do not fit/,
     );
+});
+
+test("no range of operations is complete until every row has been sent", () => {
+    const sale = { type: "sale", currency: "USD", total: "1", lines: [] };
+    const records = [1, 1, 2, 3, 3, 4, 5, 6].map(day => ({
+        ...sale,
+        date: `2026-03-0${day}`,
+    }));
+    const { requests, complete } = prepareRequests(
+        exportOf("operations", records),
+        COMPLETE,
+    );
+    const bodies = requests.map(({ body }) => JSON.parse(gunzipSync(body)));
+    const sent = new Set();
+    for (const body of bodies) {
+        for (const { id, lines } of body.operations) {
+            assert.equal(Boolean(lines), !sent.has(id));
+            sent.add(id);
+        }
+        assert.equal(Boolean(body.complete), sent.size === records.length);
+    }
+    assert.deepEqual(complete.operations, {
+        from: "2026-03-01",
+        to: "2026-03-06",
+    });
 });

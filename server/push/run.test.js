@@ -40,6 +40,7 @@ onEachEngine("push", server => {
                     key: company.syncKey,
                     ...options,
                 }),
+            operation: id => owner.read(`${company.path}/operations/${id}`),
             state: async () => (await owner.read("/companies")).items[0],
             sales: async () => {
                 const range = { from: "2026-03-01", to: "2026-03-31" };
@@ -81,7 +82,7 @@ onEachEngine("push", server => {
             complete: true,
             size: SMALL,
         });
-        assert.match(stderr, /Request 3 of 3 sent/);
+        assert.match(stderr, /Request 5 of 5 sent/);
         assert.deepEqual(await sales(), [
             "01 USD 1",
             "02 USD 1",
@@ -90,6 +91,30 @@ onEachEngine("push", server => {
             "07 USD 1",
             "09 USD 1",
         ]);
+    });
+
+    test("--complete keeps the lines of an operation that has moved to a later request", async () => {
+        const { send, operation } = await connect();
+        const withMoved = (day, days) => ({
+            "operations.csv": [
+                ...salesOn(days)["operations.csv"],
+                `moved,sale,2026-03-0${day},USD,6`,
+            ],
+        });
+        const lines = [
+            "operationId,name,qty,price",
+            "moved,Tea,2,3",
+            "1-0,Rice,1,1",
+        ];
+        await send({ ...withMoved(1, [1]), "lines.csv": lines });
+        const { code, stderr } = await send(withMoved(9, [1, 1, 2, 2]), {
+            complete: true,
+            size: SMALL,
+        });
+        assert.equal(code, 0, stderr);
+        const moved = await operation("moved");
+        assert.deepEqual([moved.date, moved.lines.length], ["2026-03-09", 1]);
+        assert.equal((await operation("1-0")).lines.length, 1);
     });
 
     test("a fault in the last request keeps the first from being sent", async () => {

@@ -1,12 +1,13 @@
-import { daysBetween } from "../../core/days.js";
+import { dayOf, HOUR, parseInstant } from "../../core/days.js";
 import { toDecimal, toUnits } from "../../core/money.js";
 import { possibleDays } from "./dates.js";
 import { describePlace, quote } from "./faults.js";
 import { PARTS } from "./parts.js";
 
 const LONGEST_RUN = 1000;
+const LONGEST_INVOICE = 6 * HOUR;
 
-const keyOf = (part, record) =>
+export const keyOf = (part, record) =>
     JSON.stringify(PARTS[part].key.map(field => record[field]));
 
 export const describeKey = (part, key) =>
@@ -20,12 +21,23 @@ const REPEAT_HINTS = {
     parties: `Give files that share numbers an "idPrefix" each.`,
 };
 
+const instantOf = time => parseInstant(time, "UTC");
+
 const isSameValue = (field, first, value) => {
     if (first === value || field === "note") return true;
-    // The lines of an invoice are rung up one by one, perhaps across midnight.
-    const [from, to] = [first, value].map(time => String(time).slice(0, 10));
-    return field === "date" && Math.abs(daysBetween(from, to)) <= 1;
+    if (field !== "date") return false;
+    // The lines of an invoice are rung up one by one, perhaps across midnight. Any longer
+    // gap is a till that starts its numbers again each day.
+    return (
+        dayOf(first) === dayOf(value) ||
+        Math.abs(instantOf(first) - instantOf(value)) <= LONGEST_INVOICE
+    );
 };
+
+const adviceOn = (part, field) =>
+    field === "date"
+        ? "Two invoices cannot share an id: export one that never repeats."
+        : `If the column belongs to the ${PARTS[part].child}, set "${field}": null in the "columns" of ${part}.`;
 
 /** Stages a part's own records. Beside its lines or lots, one may repeat on several rows. */
 const parentWriter = (feed, siblings, { staging, feeds, faults }) => {
@@ -46,7 +58,7 @@ const parentWriter = (feed, siblings, { staging, feeds, faults }) => {
             } else if (!isSameValue(field, (merged[field] ??= value), value)) {
                 faults.add(
                     feed.placeOf(row, field),
-                    `${field} is ${quote(value)}, but ${quote(merged[field])} where ${describeKey(part, key)} first appears, in row ${first.row}. If the column belongs to the ${child}, set "${field}": null in the "columns" of ${part}.`,
+                    `${field} is ${quote(value)}, but ${quote(merged[field])} where ${describeKey(part, key)} first appears, in row ${first.row}. ${adviceOn(part, field)}`,
                 );
             }
         }
@@ -138,12 +150,14 @@ export const createStager = (feed, siblings, context) => {
 /** Reports lines and lots that have no parent, or that overlapping files would double. */
 export const checkChildren = (part, { staging, feeds, faults }) => {
     const { parent, key: keyFields } = PARTS[part];
-    for (const { key, feed, row } of staging.orphans(part)) {
+    for (const key of staging.orphans(part)) {
+        const { feed, row } = staging.findChild(part, key, 0);
         faults.add(
             feeds[feed].placeOf(row, keyFields[0]),
             `the export's ${parent} have no ${describeKey(parent, key)}. If they have an "idPrefix", their ${part} need the same.`,
         );
     }
+    if (feeds.filter(feed => feed.part === part).length < 2) return;
     for (const { key, feeds: indexes } of staging.scattered(part)) {
         const holders = JSON.parse(indexes).map(index => feeds[index]);
         if (new Set(holders.map(feed => feed.entry)).size < holders.length) {

@@ -1,22 +1,39 @@
 import Database from "better-sqlite3";
 import { PARTS } from "./parts.js";
 
-const SCHEMA = `
-    PRAGMA journal_mode = OFF;
-    CREATE TABLE records (part, key, day, feed, row, json, UNIQUE (part, key));
-    CREATE TABLE children (part, key, feed, rows, json);
-    CREATE INDEX children_by_parent ON children (part, key);
-    BEGIN;
-`;
+/** A part's own records, a row each. */
+const recordTable = (db, part) => {
+    db.exec(`CREATE TABLE ${part} (key UNIQUE, day, feed, row, json)`);
+    return {
+        insert: db.prepare(
+            `INSERT OR IGNORE INTO ${part} VALUES (?, ?, ?, ?, ?)`,
+        ),
+        find: db.prepare(`SELECT feed, row, json FROM ${part} WHERE key = ?`),
+        update: db.prepare(`UPDATE ${part} SET json = ? WHERE key = ?`),
+    };
+};
 
-const listSql = order => `
-    SELECT key, json, (
-        SELECT group_concat(json) FROM (
-            SELECT json FROM children
-            WHERE children.part = @child AND children.key = records.key ORDER BY rowid
-        )
-    ) AS children
-    FROM records WHERE part = @part ORDER BY ${order}`;
+/** Lines or lots, a row for each run of them that has one parent. */
+const childTable = (db, part) => {
+    db.exec(`CREATE TABLE ${part} (key, feed, rows, json);
+        CREATE INDEX ${part}_by_parent ON ${part} (key, feed)`);
+    return {
+        insert: db.prepare(`INSERT INTO ${part} VALUES (?, ?, ?, ?)`),
+        find: db.prepare(
+            `SELECT feed, rows FROM ${part} WHERE key = ? ORDER BY feed, rowid`,
+        ),
+    };
+};
+
+const listSql = (part, { byDay }) => {
+    const { child } = PARTS[part];
+    const children = child
+        ? `(SELECT group_concat(json) FROM (SELECT json FROM ${child} WHERE key = parent.key ORDER BY feed, rowid))`
+        : "NULL";
+    // One text a row, since each value that leaves SQLite costs more than parsing it.
+    return `SELECT concat('[', json, ',[', ${children}, ']]') FROM ${part} AS parent
+        ORDER BY ${byDay ? "day, rowid" : "rowid"}`;
+};
 
 /**
  * Holds an export's records in a temporary database, so that memory does not grow with
@@ -25,77 +42,66 @@ const listSql = order => `
 export const openStaging = () => {
     // SQLite deletes a nameless database when it closes, or when the process dies.
     const db = new Database("");
-    db.exec(SCHEMA);
-    const insert = db.prepare(
-        "INSERT OR IGNORE INTO records VALUES (?, ?, ?, ?, ?, ?)",
-    );
-    const insertChild = db.prepare(
-        "INSERT INTO children VALUES (?, ?, ?, ?, ?)",
-    );
-    const find = db.prepare(
-        "SELECT feed, row, json FROM records WHERE part = ? AND key = ?",
-    );
-    const findChildren = db.prepare(
-        "SELECT feed, rows FROM children WHERE part = ? AND key = ? ORDER BY rowid",
-    );
-    const update = db.prepare(
-        "UPDATE records SET json = ? WHERE part = ? AND key = ?",
+    db.exec("PRAGMA journal_mode = OFF; BEGIN");
+    const tables = Object.fromEntries(
+        Object.entries(PARTS).map(([part, { parent }]) => [
+            part,
+            (parent ? childTable : recordTable)(db, part),
+        ]),
     );
 
     return {
         /** False where the key is taken. */
         add: ({ part, key, day, feed, row }, record) =>
-            insert.run(part, key, day, feed, row, JSON.stringify(record))
+            tables[part].insert.run(key, day, feed, row, JSON.stringify(record))
                 .changes > 0,
         /** Some lines or lots of one parent, with the `rows` that they came from. */
         addChildren: ({ part, key, feed, rows }, records) =>
-            insertChild.run(
-                part,
+            tables[part].insert.run(
                 key,
                 feed,
-                JSON.stringify(rows),
+                `[${rows}]`,
                 JSON.stringify(records).slice(1, -1),
             ),
-        find: (part, key) => find.get(part, key),
+        find: (part, key) => tables[part].find.get(key),
         findChild: (part, key, index) =>
-            findChildren
-                .all(part, key)
+            tables[part].find
+                .all(key)
                 .flatMap(({ feed, rows }) =>
                     JSON.parse(rows).map(row => ({ feed, row })),
                 )[index],
         update: (part, key, record) =>
-            update.run(JSON.stringify(record), part, key),
+            tables[part].update.run(JSON.stringify(record), key),
 
-        /** Lines or lots whose parent is absent: the first of each parent. */
+        /** The keys of absent parents that have lines or lots. */
         orphans: part =>
             db
                 .prepare(
-                    `SELECT key, feed, rows ->> 0 AS row, min(rowid) FROM children WHERE part = ?
-                    AND NOT EXISTS (SELECT 1 FROM records WHERE records.part = ? AND records.key = children.key)
-                    GROUP BY key`,
+                    `SELECT key FROM ${part} EXCEPT SELECT key FROM ${PARTS[part].parent} ORDER BY key`,
                 )
-                .iterate(part, PARTS[part].parent),
+                .pluck()
+                .iterate(),
 
         /** Parents that have lines or lots from several feeds. */
         scattered: part =>
             db
                 .prepare(
-                    `SELECT key, json_group_array(DISTINCT feed) AS feeds FROM children
-                    WHERE part = ? GROUP BY key HAVING min(feed) <> max(feed)`,
+                    `SELECT key, json_group_array(DISTINCT feed) AS feeds FROM ${part}
+                    GROUP BY key HAVING min(feed) <> max(feed)`,
                 )
-                .iterate(part),
+                .iterate(),
 
-        /** A part's records with their lines or lots, in file order or by day. */
-        *list(part, { byDay }) {
-            const rows = db
-                .prepare(listSql(byDay ? "day, rowid" : "rowid"))
-                .iterate({ part, child: PARTS[part].child ?? null });
-            for (const { key, json, children } of rows) {
-                yield {
-                    key,
-                    record: JSON.parse(json),
-                    children: JSON.parse(`[${children ?? ""}]`),
-                };
+        /** A part's `[record, its lines or lots]`, in file order or by day. */
+        *list(part, order) {
+            if (order.byDay)
+                db.exec(
+                    `CREATE INDEX IF NOT EXISTS ${part}_by_day ON ${part} (day)`,
+                );
+            for (const json of db
+                .prepare(listSql(part, order))
+                .pluck()
+                .iterate()) {
+                yield JSON.parse(json);
             }
         },
         close: () => db.close(),

@@ -40,8 +40,8 @@ const byFit = (a, b) =>
 
 const examine = async (table, entries, hasHeader) => {
     const preview = [];
-    for await (const row of table.rows(PREVIEW_ROWS)) {
-        if (row.cells.some(isFilled)) preview.push(row);
+    for await (const rows of table.batches(PREVIEW_ROWS)) {
+        preview.push(...rows.filter(row => row.cells.some(isFilled)));
     }
     const noHeader = { row: 0, cells: [] };
     const rows = hasHeader && preview.length > 0 ? preview : [noHeader];
@@ -110,7 +110,7 @@ const sharedSetting = ({ file, entries }, name) => {
 
 /**
  * Opens a file under the delimiter or sheet, and from the header row, that best fit its
- * mapping entries. `eachRow` then visits the data rows, as often as it is called.
+ * mapping entries. `batches` then yields lists of its data rows, from `firstRow` on.
  */
 export const openTable = async source => {
     const { file } = source;
@@ -165,10 +165,11 @@ export const openTable = async source => {
             : null;
     };
 
-    const eachRow = async visit => {
-        for await (const row of table.rows()) {
-            if (isData(row)) visit(row.row, row.cells);
+    async function* batches(firstRow = 0) {
+        for await (const rows of table.batches()) {
+            const batch = rows.filter(it => it.row >= firstRow && isData(it));
+            if (batch.length > 0) yield batch;
         }
-    };
-    return { file, names, headerRow, width, delimiter, faultOfRow, eachRow };
+    }
+    return { file, names, headerRow, width, delimiter, faultOfRow, batches };
 };

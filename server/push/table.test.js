@@ -132,3 +132,43 @@ test("a barcode that a spreadsheet has shortened is refused", () =>
         },
         /row 2, column "barcode": .*lost digits/,
     ));
+
+test("rows that end early are noted, and a file that was cut off is refused", async () => {
+    const text =
+        "id,kind,name,balanceA,balanceB\n1,client,A,1500,0\n2,client,B,15";
+    await assertRefused(
+        { "parties.csv": text },
+        /row 3: the file stops in the middle/,
+    );
+    const { code, stderr } = await push(
+        { "parties.csv": `${text}\r\n` },
+        { dryRun: true },
+    );
+    assert.equal(code, 0);
+    assert.match(stderr, /missing last cells count as empty: 3\./);
+});
+
+test("summaries with no figure that is read do not become days of zero", () =>
+    assertRefused(
+        { "summaries.csv": "date,currency,Net Sales\n2026-03-01,USD,5" },
+        /no column "sales" among .*"Net Sales"/,
+    ));
+
+test("the last row of a long file settles, or unsettles, its first", async () => {
+    const files = (...lastRows) => ({
+        "operations.csv": [
+            "id;date;total",
+            "first;03/04/2026;1,234",
+            ...Array.from({ length: 6000 }, (_, id) => `${id};2026-04-01;1`),
+            ...lastRows,
+        ],
+        mapping: { fixed: { type: "sale", currency: "USD" } },
+    });
+    const last = "last;25/04/2026;9.5";
+    const [first] = (await snapshotOf(files(last))).operations;
+    assert.deepEqual([first.date, first.total], ["2026-04-03", "1234"]);
+    await assertRefused(
+        files(last, "more;2026-04-01;9,5"),
+        /row 2, column "total": .*ambiguous/,
+    );
+});

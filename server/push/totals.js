@@ -24,7 +24,8 @@ const createTally = ({ by, sums }) => {
                 groups.set(key, { record, count: 0, units: {} });
             const group = groups.get(key);
             group.count += 1;
-            for (const field of sums.filter(name => name in record)) {
+            for (const field of sums) {
+                if (!(field in record)) continue;
                 group.units[field] =
                     (group.units[field] ?? 0n) + toUnits(record[field]);
             }
@@ -51,8 +52,7 @@ export const withFigures = exported => {
         const { child } = PARTS[part];
         const tally = GROUPINGS[part] && createTally(GROUPINGS[part]);
         counts[part] = 0;
-        for (const row of exported.rows(part, options)) {
-            const { record } = row;
+        for (const record of exported.rows(part, options)) {
             counts[part] += 1;
             if (record[child]) {
                 counts[child] = (counts[child] ?? 0) + record[child].length;
@@ -64,7 +64,7 @@ export const withFigures = exported => {
                 span.to = later(span.to, day);
             }
             tally?.add(record);
-            yield row;
+            yield record;
         }
         if (tally) totals[part] = tally.list();
     }

@@ -27,21 +27,19 @@ const shownValue = (value, cell) => {
         : value;
 };
 
-async function* wholeRows({ rows, cells }, limit) {
+function* wholeRows({ rows, cells }, limit) {
     for (const [index, values] of rows.slice(0, limit).entries()) {
-        yield {
-            row: index + 1,
-            cells: values.map((value, column) =>
-                shownValue(value, cells?.get(`${index},${column}`)),
-            ),
-        };
+        const shown = values.map((value, column) =>
+            shownValue(value, cells?.get(`${index},${column}`)),
+        );
+        yield [{ row: index + 1, cells: shown }];
     }
 }
 
 async function* streamedRows(bytes, sheet, maxRows) {
     const rows = streamXlsxRows(bytes, { sheet, maxRows });
     for await (const { index, values } of rows) {
-        yield { row: index + 1, cells: values };
+        yield [{ row: index + 1, cells: values }];
     }
 }
 
@@ -59,11 +57,11 @@ const openSheets = async (bytes, isWanted) => {
     return isWhole
         ? workbook.sheets.map(sheet => ({
               sheet: sheet.name,
-              rows: limit => wholeRows(sheet, limit),
+              batches: limit => wholeRows(sheet, limit),
           }))
         : names.map(sheet => ({
               sheet,
-              rows: limit => streamedRows(bytes, sheet, limit),
+              batches: limit => streamedRows(bytes, sheet, limit),
           }));
 };
 
