@@ -11,7 +11,7 @@ import { compare, sum, toDecimal } from "../../core/money.js";
 import { todayOf } from "../companies/companies.js";
 import { joinAmount } from "../database/sql.js";
 import { pageOf, readCursor } from "../http/paging.js";
-import { unpackUnpaid } from "./debts.js";
+import { unpackUnpaid } from "./unpaid.js";
 
 const currenciesOf = company => balanceFieldsOf(company).map(it => it.currency);
 

@@ -12,7 +12,6 @@ import { precompiled } from "../database/precompiled.js";
 import { joinAmount, pastCursor, withinDays } from "../database/sql.js";
 import { ApiError } from "../errors.js";
 import { pageOf, readCursor } from "../http/paging.js";
-import { signOfRow } from "./movements.js";
 import { readParty } from "./parties.js";
 
 const ORDER = ["movements.date", "operationId"];
@@ -21,7 +20,7 @@ const openAccount = async (trx, { company, partyId, query }) => {
     const party = await readParty(trx, company.id, partyId);
     const currency = query.currency ?? company.currencyA;
     const balance = balanceIn(company, party, currency);
-    const sign = signOfRow(sql.lit(signOfKind(party.kind)));
+    const sign = sql`(case when "isStated" = 1 then 1 else ${sql.lit(signOfKind(party.kind))} end)`;
     const movements = trx
         .selectFrom("movements")
         .where("movements.companyId", "=", company.id)
@@ -108,7 +107,7 @@ const describeRange = async (account, { from }, opening) => ({
 
 export const readLedger = async (trx, request) => {
     const { query } = request;
-    const position = readCursor(query.cursor, ["text", "text"]);
+    const position = readCursor(query.cursor, ["date", "text"]);
     const account = await openAccount(trx, request);
     const { closing, undo } = account;
     const rows = await readRows(account, query, position, query.limit + 1);

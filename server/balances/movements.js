@@ -1,5 +1,4 @@
 // What each operation does to its party: a row per currency moved, and one per payment.
-import { sql } from "kysely";
 import { movementsOf, PAYMENT_TYPE } from "../../core/balances.js";
 import { deleteRows, insertRows } from "../database/bulk.js";
 import { splitAmount } from "../database/sql.js";
@@ -7,10 +6,6 @@ import { unpackEffects } from "../sync/packing.js";
 
 const PAYMENT_TYPES = Object.values(PAYMENT_TYPE);
 const DECIDING = "partyId date type currency total paid effects".split(" ");
-
-/** What a row's `high` and `low` are multiplied by, given the sign of its party's kind. */
-export const signOfRow = kindSign =>
-    sql`(case when "isStated" = 1 then 1 else ${kindSign} end)`;
 
 const rowsOf = (companyId, operations) => {
     const movements = [];
@@ -28,7 +23,7 @@ const rowsOf = (companyId, operations) => {
                 operationId,
                 high,
                 low,
-                isStated: movement.isStated ? 1 : 0,
+                isStated: movement.isStated ? 1n : 0n,
             });
         }
         if (PAYMENT_TYPES.includes(type) && operation.total > 0n) {
@@ -41,7 +36,7 @@ const rowsOf = (companyId, operations) => {
 const movesTheSame = ({ before, after }) =>
     before && after && DECIDING.every(it => before[it] === after[it]);
 
-/** Gives the ids of the parties whose rows changed. */
+/** Gives the rows that went, as `old`, and those that came, as `fresh`. */
 export const updateMovements = async (trx, companyId, changes) => {
     const real = changes.filter(change => !movesTheSame(change));
     const [old, fresh] = ["before", "after"].map(side =>
@@ -58,7 +53,5 @@ export const updateMovements = async (trx, companyId, changes) => {
     await drop("partyPayments", "type", old.payments);
     await insertRows(trx, "movements", fresh.movements);
     await insertRows(trx, "partyPayments", fresh.payments);
-    return [old, fresh]
-        .flatMap(rows => rows.movements.concat(rows.payments))
-        .map(row => row.partyId);
+    return { old, fresh };
 };

@@ -6,7 +6,7 @@ import { addDays } from "../../core/days.js";
 import { sum, toDecimal, toUnits } from "../../core/money.js";
 import { OPERATION_TYPES, PARTY_KINDS } from "../../core/records.js";
 import { onEachEngine } from "../testing/engines.js";
-import { columns, openBooks } from "./testing/books.js";
+import { columns, openBooks, operation, party } from "./testing/books.js";
 import { modelAgeing, modelLedger } from "./testing/model.js";
 
 const TODAY = "2026-03-10";
@@ -209,6 +209,43 @@ onEachEngine("balances after any syncs", server => {
             for (const account of accounts)
                 await checkLedger(books, account, step);
         }));
+
+    it("buckets stay right while a steady client's history only grows", () => {
+        const small = fc.integer({ min: -20, max: 60 }).map(String);
+        const trade = fc.record({
+            type: fc.constantFrom("sale", "sale", "receipt"),
+            date: day,
+            total: small,
+        });
+        const step = fc.tuple(
+            fc.option(fc.integer({ min: -20, max: 150 }), { freq: 3 }),
+            fc.array(trade, { maxLength: 3 }),
+        );
+        const grow = async steps => {
+            const books = await openBooks(server, {});
+            const state = { parties: new Map(), operations: new Map() };
+            for (const [balance, trades] of steps) {
+                const sent = party("p", String(balance), { balanceB: null });
+                await applyStep(books, state, {
+                    parties: balance === null ? [] : [sent],
+                    operations: trades.map(({ type, date, total }, place) =>
+                        operation(
+                            `${state.operations.size + place}`,
+                            type,
+                            date,
+                            total,
+                        ),
+                    ),
+                    deleted: {},
+                });
+                await checkAgeing(books, accountsOf(state));
+            }
+        };
+        return fc.assert(
+            fc.asyncProperty(fc.array(step, { minLength: 12 }), grow),
+            { seed: 4, numRuns: 6 },
+        );
+    });
 
     it("buckets match paying the oldest first, and add up to the debt", () =>
         afterEachSync(checkAgeing));
