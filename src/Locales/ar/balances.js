@@ -153,7 +153,7 @@ export default {
         title: "كشف حساب",
         covers: "كل حركات {{party}} بعملة {{currency}}. الفترة: {{period}}.",
         pdf: "مشاركة أو طباعة بصيغة PDF",
-        csv: "تصدير إلى Excel بصيغة CSV",
+        csv: "تصدير إلى إكسل بصيغة CSV",
         asOf: "البيانات حتى",
         date: "التاريخ",
         name: "البيان",

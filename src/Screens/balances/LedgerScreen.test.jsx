@@ -89,6 +89,6 @@ test("a statement is not made from stored rows while offline", async () => {
     await press("Share or print as PDF");
     await waitFor(() => expect(sharePdf).toHaveBeenCalledTimes(1));
     expect(sharePdf.mock.calls[0][0].html).toContain(
-        "Riverside Market owes Tigris Trading 500.00 USD",
+        "Riverside Market owes Tigris Trading 500.00\u00A0USD",
     );
 });

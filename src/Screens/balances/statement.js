@@ -37,7 +37,8 @@ const verdictOf = ({ party, currency, closing }, company, t, format) => {
     });
     return t("balances.statement.owes", {
         ...namesOn(side, company, party),
-        amount,
+        // The figure and its currency stay on one line.
+        amount: amount.replace(" ", "\u00A0"),
     });
 };
 
@@ -51,6 +52,7 @@ export const describeStatement = (reply, { company, period, t, format }) => {
     return {
         title: t("balances.statement.title"),
         company: company.name,
+        party: party.name,
         currency,
         facts: [
             [t(`balances.${party.kind}.one`), party.name],

@@ -27,13 +27,14 @@ const STYLE = `
     th { border-bottom: 1pt solid ${colors.brand}; color: ${colors.brandDark}; white-space: nowrap; }
     td:first-child { white-space: nowrap; }
     .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+    .account td:first-child { border: 0; color: ${colors.muted}; font-size: 8pt; white-space: normal; }
     .end td { background: ${colors.page}; font-weight: bold; }
 `;
 
 /** A name keeps its own direction, whatever the page's. */
 const text = value => `<bdi>${escapeHtml(value ?? "")}</bdi>`;
 
-/** The statement as a printable page. Table headings repeat on each sheet. */
+/** The statement as a printable page. The party and the headings repeat on each sheet. */
 export const statementHtml = (statement, format) => {
     const { headings, currency } = statement;
     const amountCell = (line, column) => {
@@ -65,7 +66,7 @@ export const statementHtml = (statement, format) => {
 <dl>${statement.facts.map(fact).join("")}</dl>
 <p class="verdict">${escapeHtml(statement.verdict)}</p>
 <table>
-<thead><tr>${["date", "name", "number", ...AMOUNTS].map(heading).join("")}</tr></thead>
+<thead><tr class="account"><td colspan="6">${text(statement.party)} · ${text(currency)}</td></tr><tr>${["date", "name", "number", ...AMOUNTS].map(heading).join("")}</tr></thead>
 <tbody>${row(statement.opening, "end")}${statement.lines.map(line => row(line)).join("")}${row(statement.closing, "end")}</tbody>
 </table>
 <p class="legend">${escapeHtml(statement.legend)}</p>
