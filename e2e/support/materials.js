@@ -85,7 +85,7 @@ export const openShop = async (
             }),
         choose: async (title, label) => {
             await page
-                .getByRole("button", { name: `${app.t(title)}:` })
+                .getByRole("button", { name: new RegExp(`^${app.t(title)}:`) })
                 .click();
             await page.getByRole("radio", { name: label }).click();
         },
