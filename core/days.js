@@ -141,6 +141,7 @@ export const parseWallTime = (text, timeZone) => {
     const wall = time.offset
         ? wallTimeAt(offsetInstant(time.wall, time.offset), timeZone)
         : time.wall;
+    if (time.offset && !isDay(dayOf(wall))) return null;
     return time.millis === "000" ? wall : `${wall}.${time.millis}`;
 };
 

@@ -1,6 +1,7 @@
-import { multiply, sumOfLines, toDecimal } from "../../core/money.js";
+import { sum, toDecimal } from "../../core/money.js";
 import { gone } from "../errors.js";
-import { unpackEffects, unpackLines } from "../sync/packing.js";
+import { unpackEffects } from "../sync/packing.js";
+import { linesWithAmounts } from "./lineAmounts.js";
 import { ROW_COLUMNS, withParty } from "./list.js";
 import { readMaterialNames } from "./materialNames.js";
 
@@ -12,10 +13,10 @@ export const readOperation = async (trx, companyId, id) => {
         .where("operations.id", "=", id)
         .executeTakeFirst();
     if (!row) throw gone("operation");
-    const lines = unpackLines(row.lines);
+    const lines = linesWithAmounts(row);
     const ids = lines.flatMap(line => line.materialId ?? []);
     const describe = await readMaterialNames(trx, companyId, ids);
-    const toLine = ({ materialId, name, qty, price }) => {
+    const toLine = ({ materialId, name, qty, price, amount }) => {
         const material = describe(materialId, row.storeId);
         return {
             materialId,
@@ -23,7 +24,7 @@ export const readOperation = async (trx, companyId, id) => {
             unit: material?.unit ?? null,
             qty: toDecimal(qty),
             price: toDecimal(price),
-            amount: toDecimal(multiply(qty, price)),
+            amount: toDecimal(amount),
             isListed: material !== null,
         };
     };
@@ -38,6 +39,8 @@ export const readOperation = async (trx, companyId, id) => {
             })) ?? null,
         lines: lines.map(toLine),
         // With no lines there is nothing for the total to differ from.
-        remainder: toDecimal(lines.length ? row.total - sumOfLines(lines) : 0n),
+        remainder: toDecimal(
+            lines.length ? row.total - sum(lines.map(line => line.amount)) : 0n,
+        ),
     };
 };

@@ -1,6 +1,13 @@
 import { OPERATION_TYPES } from "../../core/records.js";
 import { searchWords } from "../../core/search.js";
 import { holdsEveryWord, withinDays } from "../database/sql.js";
+import { invalidInput } from "../errors.js";
+
+const readTypes = text => {
+    const types = text ? [...new Set(text.split(","))] : OPERATION_TYPES;
+    if (types.every(type => OPERATION_TYPES.includes(type))) return types;
+    throw invalidInput("type", `must be one of ${OPERATION_TYPES.join(", ")}`);
+};
 
 /** A request's filter, in a form that can go to a job. */
 export const readFilter = ({ id }, { type, q = "", ...query }) => ({
@@ -10,7 +17,7 @@ export const readFilter = ({ id }, { type, q = "", ...query }) => ({
     storeId: query.storeId,
     currency: query.currency,
     partyId: query.partyId,
-    types: type ? [...new Set(type.split(","))] : OPERATION_TYPES,
+    types: readTypes(type),
     words: searchWords(q),
 });
 

@@ -240,7 +240,7 @@ onEachEngine("operations", server => {
         );
     });
 
-    it("takes a return off the best sellers however its signs are written", async () => {
+    it("reads a return the same way however its signs are written", async () => {
         const sale = (id, total, qty, price) =>
             operation(id, { total, lines: [{ materialId: "m1", qty, price }] });
         const operations = Array.from({ length: 4000 }, (_, id) =>
@@ -257,5 +257,14 @@ onEachEngine("operations", server => {
         const range = { from: "2026-03-10", to: "2026-03-10" };
         const [best] = (await owner.read(`${path}/best-sellers`, range)).items;
         assert.deepEqual([best.qty, best.amount], ["3997", "19985"]);
+        for (const id of "abc") {
+            const { lines, remainder } = await owner.read(
+                `${path}/operations/${id}`,
+            );
+            assert.deepEqual(
+                [lines[0].qty, lines[0].amount, remainder],
+                ["-1", "-5", "0"],
+            );
+        }
     });
 });

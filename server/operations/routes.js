@@ -26,14 +26,12 @@ const TOTALS = import.meta.resolve("./totals.js");
 const RANKINGS = import.meta.resolve("./rankings.js");
 const MAX_RANKED_DAYS = 3660;
 
-const anyType = `(${OPERATION_TYPES.join("|")})`;
 const maybeText = nullable(text);
 
 const filter = {
     type: {
         ...text,
-        pattern: `^${anyType}(,${anyType})*$`,
-        description: "One type, or several with commas",
+        description: `One or more of ${OPERATION_TYPES}, with commas`,
     },
     ...dayRange,
     storeId: recordId,

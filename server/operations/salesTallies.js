@@ -2,12 +2,10 @@
 // longer being changed is also tallied whole, so that a year costs twelve reads.
 import { sql } from "kysely";
 import { dayOf } from "../../core/days.js";
-import { abs, multiply } from "../../core/money.js";
-import { movedQuantities } from "../../core/salesRate.js";
 import { todayOf } from "../companies/companies.js";
 import { upsertRows } from "../database/bulk.js";
 import { WHOLE_COMPANY } from "../summaries/dailyTotals.js";
-import { unpackLines } from "../sync/packing.js";
+import { linesWithAmounts } from "./lineAmounts.js";
 import { entryOf, merge } from "./tally.js";
 
 const KEY = ["companyId", "period", "subject", "storeId", "currency"];
@@ -41,20 +39,15 @@ const mergedRow = ({ row, texts }) => {
 };
 
 const lineEntries = (sale, sign, names) => {
-    const lines = unpackLines(sale.lines);
-    const quantities = movedQuantities(lines, sale.total);
     let entries = "";
-    lines.forEach(({ materialId, name, qty, price }, index) => {
-        const moved = quantities[index];
-        // A return that is written without negative quantities still takes its amount off.
-        const amount = multiply(moved, moved === qty ? price : abs(price));
+    for (const { materialId, name, qty, amount } of linesWithAmounts(sale)) {
         entries += entryOf(
             materialId ?? NAMED_LINE + name,
             sign * amount,
-            sign * moved,
+            sign * qty,
         );
         if (materialId && name) names?.set(materialId, name);
-    });
+    }
     return entries;
 };
 

@@ -81,7 +81,7 @@ export const flag = described({ type: "boolean" }, value =>
 );
 
 export const NOT_A_TIME =
-    'must be a real date, like "2026-03-10" or "2026-03-10T09:15:00"';
+    'must be a real date in 1900-2999, like "2026-03-10" or "2026-03-10T09:15:00"';
 
 export const wallTime = described(
     {
@@ -102,6 +102,13 @@ export const day = described(
         if (time instanceof Fault) return time;
         return dayOf(MIDNIGHT.test(value) ? value : time);
     },
+);
+
+/** Programs write "never" as the last day that they can hold. */
+export const expiry = described(day.schema, (value, timeZone) =>
+    typeof value === "string" && value.startsWith("9999-")
+        ? null
+        : day(value, timeZone),
 );
 
 export const required = read => ({ read, isRequired: true });

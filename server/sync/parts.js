@@ -8,6 +8,7 @@ import {
     currency,
     day,
     decimal,
+    expiry as expiryDay,
     flag,
     id,
     listOf,
@@ -36,7 +37,7 @@ const line = record(
 );
 
 const lot = record({
-    expiry: optional(day),
+    expiry: optional(expiryDay),
     qty: required(decimal),
     number: optional(label),
 });

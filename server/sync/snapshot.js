@@ -133,6 +133,15 @@ export const readSnapshot = (body, { timeZone }) => {
     const parts = PARTS.map(part => {
         const { name } = part;
         const { rows, rowOfKey } = readRows(part, body[name], timeZone, faults);
+        // A misspelt part would otherwise read as "there are none", and remove them all.
+        if (complete[name] && (body[name] ?? null) === null) {
+            faults.add(
+                name,
+                null,
+                null,
+                'is required with "complete"; send [] if there are none',
+            );
+        }
         return {
             part,
             rows,

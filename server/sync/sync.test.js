@@ -145,7 +145,10 @@ onEachEngine("sync", server => {
             confirmRemoval: true,
         });
         assert.equal(confirmed.operations.removed, 21);
+        const misspelt = { operatons: [], complete: body.complete };
+        assert.equal((await server.trySync(company, misspelt)).status, 422);
         const few = await server.sync(company, {
+            operations: [],
             complete: { operations: true },
         });
         assert.equal(few.operations.removed, 20);
@@ -236,6 +239,14 @@ onEachEngine("sync", server => {
             ],
         );
         assert.deepEqual(await storedIds(company, "stores"), []);
+    });
+
+    it("takes a lot that expires in 9999 as one that never does", async () => {
+        const lots = [{ expiry: "9999-12-31T00:00:00", qty: 1 }];
+        const { company } = await server.trading({
+            materials: [material("m1", { lots })],
+        });
+        assert.equal((await stored(company, "materials"))[0].nextExpiry, null);
     });
 
     it("reads a day that is written as a midnight", async () => {
