@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -20,6 +21,16 @@ const readUrl = (env, name, schemes) => {
     return url;
 };
 
+const readProxies = text => {
+    const proxies = text ? text.split(",").map(proxy => proxy.trim()) : [];
+    if (!proxies.every(proxy => isIP(proxy.replace(/\/\d{1,3}$/, "")))) {
+        throw new Error(
+            "TRUST_PROXY must list addresses or subnets, like 127.0.0.1,10.0.0.0/8.",
+        );
+    }
+    return proxies.length > 0 && proxies;
+};
+
 /** The server's settings, from environment variables. An empty one counts as unset. */
 export const readConfig = env => {
     const config = {
@@ -30,7 +41,7 @@ export const readConfig = env => {
         smtpUrl: readUrl(env, "SMTP_URL", ["smtp", "smtps"]),
         mailFrom: env.MAIL_FROM || null,
         smsGatewayUrl: readUrl(env, "SMS_GATEWAY_URL", ["https", "http"]),
-        trustProxy: env.TRUST_PROXY || false,
+        trustProxy: readProxies(env.TRUST_PROXY),
         logLevel: env.LOG_LEVEL || "info",
         webDir: env.WEB_DIR ? resolve(env.WEB_DIR) : WEB_DIR,
     };

@@ -30,14 +30,12 @@ export const anyone = app => {
             },
         },
         async ({ body, ip }) => {
-            const wanted = {
+            await issueCode(app, {
                 contact: readContact(body.contact),
                 language: body.language,
-            };
-            const code = await app.database.write(trx =>
-                issueCode(trx, { ...wanted, address: ip, now: app.clock() }),
-            );
-            await app.sendCode({ ...wanted, code });
+                address: ip,
+                now: app.clock(),
+            });
             return {};
         },
     );

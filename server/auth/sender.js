@@ -28,9 +28,19 @@ const sendMail = async ({ smtpUrl, mailFrom }, to, message) => {
 };
 
 const sendSms = async ({ smsGatewayUrl }, to, { text }) => {
-    const response = await fetch(smsGatewayUrl, {
+    // fetch refuses a URL with a user and password, so they go in a header.
+    const { origin, pathname, search, username, password } = new URL(
+        smsGatewayUrl,
+    );
+    const login = Buffer.from(decodeURIComponent(`${username}:${password}`));
+    const response = await fetch(origin + pathname + search, {
         method: "POST",
-        headers: { "content-type": "application/json" },
+        headers: {
+            "content-type": "application/json",
+            ...(username && {
+                authorization: `Basic ${login.toString("base64")}`,
+            }),
+        },
         body: JSON.stringify({ to, text }),
         signal: AbortSignal.timeout(TIMEOUT),
         // A followed redirect would turn the POST into a GET and look like success.

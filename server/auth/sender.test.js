@@ -32,20 +32,25 @@ test("a code arrives by e-mail and signs in", async () => {
 test("a code arrives through the SMS gateway, in the user's language", async () => {
     const contact = "00964 770 000 0001";
     await visitor.post("/auth/code", { contact, language: "ar" });
-    const { to, text } = senders.texts.at(-1);
+    const { to, text, authorization } = senders.texts.at(-1);
+    assert.equal(authorization, `Basic ${btoa("vendor:p@ss")}`);
     assert.equal(to, "+9647700000001");
     const [, code] = /^رمز دخولك.* (\d{6})\./.exec(text);
     const { body } = await visitor.post("/auth/verify", { contact: to, code });
     assert.equal(body.user.locale, "ar");
 });
 
-test("a gateway that refuses is reported", async () => {
+test("a failed send is reported, and costs neither the hour's codes nor the last one", async () => {
+    const contact = "+9647700000002";
+    await visitor.post("/auth/code", { contact });
+    const [code] = /\d{6}/.exec(senders.texts.at(-1).text);
     senders.gatewayStatus = 500;
-    const reply = await visitor.post("/auth/code", {
-        contact: "+9647700000002",
-    });
-    assert.deepEqual(
-        [reply.status, reply.body.error.code],
-        [503, "send_failed"],
+    for (let tries = 0; tries < 6; tries += 1) {
+        const { status, body } = await visitor.post("/auth/code", { contact });
+        assert.deepEqual([status, body.error.code], [503, "send_failed"]);
+    }
+    assert.equal(
+        (await visitor.post("/auth/verify", { contact, code })).status,
+        200,
     );
 });

@@ -2,7 +2,7 @@ import { MINUTE, toTimestamp } from "../../core/days.js";
 import { toLatinDigits } from "../../core/digits.js";
 import { upsertRows } from "../database/bulk.js";
 import { hashSecret, newSignInCode } from "./secrets.js";
-import { networkOf, throttle } from "./throttle.js";
+import { networkOf, throttle, uncount } from "./throttle.js";
 import { openSession, saveUser } from "./users.js";
 
 const CODE_LIFE = 10 * MINUTE;
@@ -13,15 +13,25 @@ const CODES_PER_ADDRESS = 60;
 
 const hashCode = (contact, code) => hashSecret(`${contact} ${code}`);
 
-/** Makes a code for any contact, known or not. It replaces their earlier one. */
-export const issueCode = async (trx, { contact, language, address, now }) => {
+/** Sends a code to any contact, known or not. Once sent, it replaces their earlier one. */
+export const issueCode = async (
+    { database, sendCode },
+    { contact, language, address, now },
+) => {
+    const contactKey = `code for ${contact}`;
     const limits = [
-        [`code for ${contact}`, CODES_PER_CONTACT],
+        [contactKey, CODES_PER_CONTACT],
         [`code from ${networkOf(address)}`, CODES_PER_ADDRESS],
     ];
-    const count = await throttle(trx, limits, now);
-    await count();
+    await database.write(async trx => (await throttle(trx, limits, now))());
     const code = newSignInCode();
+    try {
+        await sendCode({ contact, code, language });
+    } catch (error) {
+        // An outage of the mail server must not lock out whoever keeps trying.
+        await database.write(trx => uncount(trx, contactKey, now));
+        throw error;
+    }
     const row = {
         contactHash: hashSecret(contact),
         codeHash: hashCode(contact, code),
@@ -29,8 +39,9 @@ export const issueCode = async (trx, { contact, language, address, now }) => {
         tries: 0,
         expiresAt: toTimestamp(now + CODE_LIFE),
     };
-    await upsertRows(trx, "signInCodes", ["contactHash"], [row]);
-    return code;
+    await database.write(trx =>
+        upsertRows(trx, "signInCodes", ["contactHash"], [row]),
+    );
 };
 
 /** Gives `{ token, user }`, or null. It does not throw, so that a wrong try is kept. */

@@ -21,6 +21,16 @@ const lockRecentTimes = async (trx, keyHash, now) => {
     return JSON.parse(times).filter(time => time > now - HOUR);
 };
 
+const saveTimes = (trx, keyHash, times, now) =>
+    trx
+        .updateTable("throttles")
+        .set({
+            times: JSON.stringify(times),
+            expiresAt: toTimestamp(Math.max(now, ...times) + HOUR),
+        })
+        .where("keyHash", "=", keyHash)
+        .execute();
+
 /**
  * Refuses when any of `limits`, as `[key, most an hour]`, is used up. Otherwise gives a
  * function that counts this attempt against all of them.
@@ -44,14 +54,20 @@ export const throttle = async (trx, limits, now) => {
     }
     return async () => {
         for (const { keyHash, times } of counters) {
-            await trx
-                .updateTable("throttles")
-                .set({
-                    times: JSON.stringify([...times, now]),
-                    expiresAt: toTimestamp(now + HOUR),
-                })
-                .where("keyHash", "=", keyHash)
-                .execute();
+            await saveTimes(trx, keyHash, [...times, now], now);
         }
     };
+};
+
+/** Takes back the attempt that was counted against `key` at `now`. */
+export const uncount = async (trx, key, now) => {
+    const keyHash = hashSecret(key);
+    const times = await lockRecentTimes(trx, keyHash, now);
+    const attempt = times.indexOf(now);
+    await saveTimes(
+        trx,
+        keyHash,
+        times.filter((_, at) => at !== attempt),
+        now,
+    );
 };

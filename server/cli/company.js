@@ -4,7 +4,9 @@ import { printList, printRecord, recordCommand, transact } from "./records.js";
 
 const admin = async (mode, name, ...args) => {
     const actions = await import("../companies/admin.js");
-    return transact(mode, trx => actions[name](trx, ...args, Date.now()));
+    return transact(mode, trx => actions[name](trx, ...args, Date.now()), {
+        mayCreate: name === "addCompany",
+    });
 };
 
 const checked = (isValid, advice, convert) => text => {

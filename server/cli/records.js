@@ -2,9 +2,14 @@
 import { readConfig } from "../config.js";
 
 /** Runs `work(trx)` as a "read" or "write" on the configured database. */
-export const transact = async (mode, work) => {
+export const transact = async (mode, work, { mayCreate } = {}) => {
     const { withDatabase } = await import("../database/migrate.js");
     const config = readConfig(process.env);
+    // Run from the wrong folder, a command would change a new database and report success.
+    if (!mayCreate && !config.databaseUrl && !process.env.DATA_DIR) {
+        const { existingFile } = await import("../database/sqliteFiles.js");
+        existingFile(config.dataDir);
+    }
     return withDatabase(config, database => database[mode](work));
 };
 

@@ -111,6 +111,7 @@ test("logs are JSON, with no secret, contact, name, search or figure", async t =
 test("a wrong setting stops serve with its name", async () => {
     for (const env of [
         { PORT: "http" },
+        { TRUST_PROXY: "1" },
         { DATABASE_URL: "mysql://127.0.0.1" },
         { SMTP_URL: "smtp://127.0.0.1" },
     ]) {

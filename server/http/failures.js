@@ -24,6 +24,8 @@ export const toApiError = error => {
     if (error instanceof ApiError) return error;
     if (error.validation) return fromValidation(error);
     if (error.statusCode === 413) return tooLarge("The request is too large.");
+    if (error.statusCode === 415)
+        return invalidInput("Content-Type", "must be application/json");
     if (error.statusCode >= 400 && error.statusCode < 500) {
         return invalidInput("request", `cannot be read: ${error.message}`);
     }

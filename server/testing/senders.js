@@ -17,7 +17,8 @@ export const startSenders = async () => {
         },
     });
     const gateway = createServer(async (request, response) => {
-        senders.texts.push(await json(request));
+        const { authorization } = request.headers;
+        senders.texts.push({ ...(await json(request)), authorization });
         response.writeHead(senders.gatewayStatus).end();
     });
     const servers = [smtp, gateway].map(it => it.listen(0, "127.0.0.1"));
@@ -27,7 +28,7 @@ export const startSenders = async () => {
         env: {
             SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
             MAIL_FROM: "Vendor <codes@example.com>",
-            SMS_GATEWAY_URL: `http://127.0.0.1:${gatewayPort}/send`,
+            SMS_GATEWAY_URL: `http://vendor:p%40ss@127.0.0.1:${gatewayPort}/send`,
         },
         lastMailedCode: () =>
             /code is (\d{6})/.exec(senders.mails.at(-1).raw)[1],
