@@ -49,7 +49,6 @@ test("a revoked session returns to sign-in with the reason", async ({
 }) => {
     const owner = await app.openAs(await server.addCompany());
     await owner.post("/auth/sign-out");
-    await page.reload();
 
     await expect(page.getByText("Your session has ended")).toBeVisible();
     await expect(page.getByLabel("E-mail or phone")).toBeVisible();
